@@ -1,0 +1,78 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { getAchievementCounts } from "../domain/achievements";
+import type { Language } from "../domain/content";
+import { findNextLesson, getCategoryProgress, getLessonKey } from "../domain/lessonProgress";
+import type { CompletedLessons } from "../domain/lessonProgress";
+import type { LessonSession } from "../domain/lessonSession";
+import { findLesson, findPhrases } from "../domain/library";
+import type { Lesson, LessonReference, Library } from "../domain/library";
+import { getCurrentStreak, type DayTotal } from "../domain/streak";
+import type { RootState } from "./store";
+
+export function selectLibrary(state: RootState): Library {
+  return state.library;
+}
+
+export function selectLanguage(state: RootState): Language {
+  return state.settings.uiLanguage;
+}
+
+export function selectCompletedLessons(state: RootState): CompletedLessons {
+  return state.progress.completedLessons;
+}
+
+export function selectSession(
+  state: RootState,
+  lesson: LessonReference,
+): LessonSession | undefined {
+  return state.progress.sessions.find((session) => getLessonKey(session) === getLessonKey(lesson));
+}
+
+export function selectTodayTotal({ progress, clock }: RootState): DayTotal | undefined {
+  return progress.xp.recentDays.find((day) => day.localDate === clock.today);
+}
+
+/** The lowest goal in force today, because that is the one that extends the streak. */
+export function selectTodayGoal(state: RootState): number {
+  const day = selectTodayTotal(state);
+  return Math.min(state.settings.dailyGoal, day?.xp ? day.goal : Infinity);
+}
+
+export const selectCurrentStreak = createSelector(
+  [(state: RootState) => state.progress.xp.recentDays, (state: RootState) => state.clock.today],
+  getCurrentStreak,
+);
+
+const selectNextLesson = createSelector(
+  [selectLibrary, selectCompletedLessons, (state: RootState) => state.progress.lastCategoryId],
+  findNextLesson,
+);
+
+/** The lesson that "Continue lesson" opens; undefined when every lesson is completed. */
+export function selectLessonToContinue(state: RootState): Lesson | undefined {
+  const latestSession = state.progress.sessions.at(0);
+  return latestSession ? findLesson(state.library, latestSession) : selectNextLesson(state);
+}
+
+export const selectLearnedPhraseCount = createSelector(
+  [selectLibrary, selectCompletedLessons],
+  (library, completedLessons) =>
+    library.categories.reduce(
+      (sum, category) => sum + getCategoryProgress(category, completedLessons).learnedCount,
+      0,
+    ),
+);
+
+export const selectAchievementCounts = createSelector(
+  [selectLibrary, selectCompletedLessons, (state: RootState) => state.progress.xp],
+  getAchievementCounts,
+);
+
+export const selectBookmarkedPhrases = createSelector(
+  [selectLibrary, (state: RootState) => state.progress.bookmarkedIds],
+  findPhrases,
+);
+
+export const selectEssentialPhrases = createSelector([selectLibrary], (library) =>
+  library.phrases.filter((phrase) => phrase.isEssential),
+);
