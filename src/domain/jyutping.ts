@@ -67,7 +67,8 @@ function convertFinalToYale(final: string): string {
 }
 
 function convertSyllableToYale({ initial, final, tone }: Syllable): string {
-  const yaleInitial = initial === "j" && final.startsWith("y") ? "" : (YALE_INITIALS[initial] ?? initial);
+  const yaleInitial =
+    initial === "j" && final.startsWith("y") ? "" : (YALE_INITIALS[initial] ?? initial);
   // The mark goes on the first vowel or nasal; the low-register h follows the last one.
   const yaleFinal = convertFinalToYale(final).replace(
     /([aeioumn])([aeiouw]*g?)/,
