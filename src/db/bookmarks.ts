@@ -1,4 +1,5 @@
 import type { Sql } from "./database";
+import { ADVANCE_UPDATED_AT, QUEUE_ROW } from "./localChanges";
 
 /** A removed bookmark stays as a row, so that the removal syncs. */
 export interface Bookmark {
@@ -22,8 +23,8 @@ export async function saveBookmark(sql: Sql, userId: string, bookmark: Bookmark)
   await sql.runAsync(
     `INSERT INTO bookmarks (user_id, phrase_id, is_bookmarked, updated_at) VALUES (?, ?, ?, ?)
      ON CONFLICT (user_id, phrase_id) DO UPDATE SET
-       is_bookmarked = excluded.is_bookmarked, updated_at = excluded.updated_at,
-       pending_revision = pending_revision + 1`,
+       is_bookmarked = excluded.is_bookmarked, ${ADVANCE_UPDATED_AT},
+       ${QUEUE_ROW}`,
     [userId, bookmark.phraseId, Number(bookmark.isBookmarked), bookmark.updatedAt],
   );
 }

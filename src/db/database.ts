@@ -1,3 +1,4 @@
+import { createSerialQueue } from "../domain/serialQueue";
 import { MIGRATIONS } from "./migrations";
 
 export type SqlValue = string | number | null;
@@ -55,7 +56,7 @@ export function createDatabase(
 ): Database {
   let connection: Sql | undefined;
   let isMigrated = false;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   async function getMigratedConnection(): Promise<Sql> {
     connection ??= await openConnection();
@@ -65,12 +66,6 @@ export function createDatabase(
   }
 
   return {
-    transact(work) {
-      const result = queueTail.then(async () =>
-        runTransaction(await getMigratedConnection(), work),
-      );
-      queueTail = result.catch(() => undefined);
-      return result;
-    },
+    transact: (work) => enqueue(async () => runTransaction(await getMigratedConnection(), work)),
   };
 }

@@ -1,5 +1,6 @@
 import { getLessonKey, type CompletedLessons, type LessonProgress } from "../domain/lessonProgress";
 import type { Sql } from "./database";
+import { QUEUE_ROW } from "./localChanges";
 
 export const LESSON_PROGRESS_COLUMNS = `category_id AS categoryId, lesson_index AS lessonIndex,
   best_score AS bestScore, completed_at AS completedAt`;
@@ -24,7 +25,7 @@ export async function saveLessonProgress(
      ON CONFLICT (user_id, category_id, lesson_index) DO UPDATE SET
        best_score = max(best_score, excluded.best_score),
        completed_at = min(completed_at, excluded.completed_at),
-       pending_revision = pending_revision + 1
+       ${QUEUE_ROW}
      RETURNING ${LESSON_PROGRESS_COLUMNS}`,
     [userId, progress.categoryId, progress.lessonIndex, progress.bestScore, progress.completedAt],
   );

@@ -4,6 +4,7 @@
  *
  * In the synced tables, `pending_revision` is 0 when the server has the row. Every local write
  * increments it, so an acknowledgement clears it only if the row has not changed since the push.
+ * A row that the server rejected has its revision negated: it is kept but not sent until it changes.
  */
 export const MIGRATIONS: string[] = [
   `
@@ -19,6 +20,31 @@ export const MIGRATIONS: string[] = [
     phrase_json TEXT NOT NULL
   );
 
+  CREATE TABLE active_account (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    account_json TEXT NOT NULL
+  );
+
+  CREATE TABLE sync_states (
+    user_id TEXT NOT NULL PRIMARY KEY,
+    next_since TEXT,
+    last_pulled_at TEXT,
+    needs_reconciliation INTEGER NOT NULL
+  );
+
+  CREATE TABLE pending_settings (
+    user_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    value_json TEXT NOT NULL,
+    PRIMARY KEY (user_id, name)
+  );
+
+  CREATE TABLE stale_dates (
+    user_id TEXT NOT NULL,
+    local_date TEXT NOT NULL,
+    PRIMARY KEY (user_id, local_date)
+  ) WITHOUT ROWID;
+
   CREATE TABLE xp_events (
     user_id TEXT NOT NULL,
     id TEXT NOT NULL,
@@ -31,7 +57,7 @@ export const MIGRATIONS: string[] = [
     PRIMARY KEY (user_id, id)
   );
   CREATE INDEX xp_events_by_date ON xp_events (user_id, local_date, reason, amount, daily_goal);
-  CREATE INDEX xp_events_pending ON xp_events (user_id) WHERE pending_revision > 0;
+  CREATE INDEX xp_events_unsynced ON xp_events (user_id) WHERE pending_revision <> 0;
 
   CREATE TABLE day_totals (
     user_id TEXT NOT NULL,
@@ -64,7 +90,7 @@ export const MIGRATIONS: string[] = [
     PRIMARY KEY (user_id, phrase_id)
   );
   CREATE INDEX review_items_by_due_time ON review_items (user_id, due_at, phrase_id);
-  CREATE INDEX review_items_pending ON review_items (user_id) WHERE pending_revision > 0;
+  CREATE INDEX review_items_unsynced ON review_items (user_id) WHERE pending_revision <> 0;
 
   CREATE TABLE lesson_progress (
     user_id TEXT NOT NULL,
@@ -75,6 +101,7 @@ export const MIGRATIONS: string[] = [
     pending_revision INTEGER NOT NULL DEFAULT 1,
     PRIMARY KEY (user_id, category_id, lesson_index)
   );
+  CREATE INDEX lesson_progress_unsynced ON lesson_progress (user_id) WHERE pending_revision <> 0;
 
   CREATE TABLE achievements (
     user_id TEXT NOT NULL,
@@ -83,6 +110,7 @@ export const MIGRATIONS: string[] = [
     pending_revision INTEGER NOT NULL DEFAULT 1,
     PRIMARY KEY (user_id, achievement_id)
   );
+  CREATE INDEX achievements_unsynced ON achievements (user_id) WHERE pending_revision <> 0;
 
   CREATE TABLE bookmarks (
     user_id TEXT NOT NULL,
@@ -92,6 +120,7 @@ export const MIGRATIONS: string[] = [
     pending_revision INTEGER NOT NULL DEFAULT 1,
     PRIMARY KEY (user_id, phrase_id)
   );
+  CREATE INDEX bookmarks_unsynced ON bookmarks (user_id) WHERE pending_revision <> 0;
 
   CREATE TABLE lesson_sessions (
     user_id TEXT NOT NULL,

@@ -1,5 +1,6 @@
-import { MAX_REVIEW_SESSION_SIZE, type ReviewItem } from "../domain/scheduler";
+import { MAX_REVIEW_SESSION_SIZE, UNGRADED_UPDATED_AT, type ReviewItem } from "../domain/scheduler";
 import type { Sql } from "./database";
+import { ADVANCE_UPDATED_AT, QUEUE_ROW } from "./localChanges";
 
 export interface DueSummary {
   dueCount: number;
@@ -45,7 +46,7 @@ export async function loadDueSummary(sql: Sql, userId: string, now: Date): Promi
   return summary;
 }
 
-/** Stores local changes and queues them. */
+/** Stores local changes and queues them. An ungraded item never replaces a stored one. */
 export async function saveReviewItems(
   sql: Sql,
   userId: string,
@@ -61,8 +62,8 @@ export async function saveReviewItems(
      ON CONFLICT (user_id, phrase_id) DO UPDATE SET
        ease = excluded.ease, interval_days = excluded.interval_days,
        repetitions = excluded.repetitions, due_at = excluded.due_at, lapses = excluded.lapses,
-       last_grade = excluded.last_grade, updated_at = excluded.updated_at,
-       pending_revision = pending_revision + 1`,
-    [userId, JSON.stringify(items)],
+       last_grade = excluded.last_grade, ${ADVANCE_UPDATED_AT}, ${QUEUE_ROW}
+     WHERE excluded.updated_at <> ?`,
+    [userId, JSON.stringify(items), UNGRADED_UPDATED_AT],
   );
 }

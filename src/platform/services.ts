@@ -1,7 +1,10 @@
+import type { TokenStorage } from "../api/authSession";
+import type { ApiClient } from "../api/client";
 import type { Database } from "../db/database";
 import type { ContentPack } from "../domain/content";
 import type { RandomSource } from "../domain/random";
 import type { Clock } from "./clock";
+import type { Network } from "./network";
 import type { SpeechService } from "./speech";
 
 /** The part of AsyncStorage that the app uses. */
@@ -15,11 +18,16 @@ export interface KeyValueStorage {
 export interface Services {
   database: Database;
   keyValueStorage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  api: ApiClient;
+  network: Network;
   bundledPack: ContentPack;
   speech: SpeechService;
   clock: Clock;
   random: RandomSource;
   createUuid(): string;
+  /** Returns the digest of the UTF-8 bytes of `text`, in lowercase hexadecimal. */
+  computeSha256(text: string): Promise<string>;
   getLanguageTags(): string[];
   openVoiceSettings(): Promise<void>;
 }

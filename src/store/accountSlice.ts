@@ -1,9 +1,17 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { GUEST_ACCOUNT, type Account } from "../domain/account";
 
-export const GUEST_USER_ID = "guest";
+export { GUEST_USER_ID } from "../domain/account";
 
 export const accountSlice = createSlice({
   name: "account",
-  initialState: { userId: GUEST_USER_ID },
-  reducers: {},
+  initialState: GUEST_ACCOUNT,
+  reducers: {
+    /** Other slices drop the previous user's state on this action. */
+    setAccount: (_state, { payload }: PayloadAction<Account>) => payload,
+    updateAccount: (state, { payload }: PayloadAction<Partial<Account>>) =>
+      Object.assign(state, payload),
+  },
 });
+
+export const { setAccount, updateAccount } = accountSlice.actions;
