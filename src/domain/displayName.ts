@@ -3,10 +3,18 @@ export const MAX_DISPLAY_NAME_LENGTH = 20;
 
 export type DisplayNameProblem = "tooShort" | "tooLong" | "invalidCharacter";
 
-const DISPLAY_NAME_PATTERN = /^(?:\p{L}\p{M}*|[\p{Nd} _-])*$/u;
+/** Scripts such as Thai and Devanagari write their vowels as combining marks. */
+const ALLOWED_CHARACTERS = /^(?:\p{L}\p{M}{0,3}|[\p{Nd}\p{Nl} _-])+$/u;
+/** Includes the Hangul fillers, which are letters that draw nothing. */
+const INVISIBLE_CHARACTER = /\p{Default_Ignorable_Code_Point}/u;
 
+/** Returns the name as the server stores it. */
 export function normalizeDisplayName(name: string): string {
-  return name.normalize("NFC").trim().replace(/\s+/g, " ");
+  return name
+    .trim()
+    .replace(/\p{Zs}+/gu, " ")
+    .replace(/[＿－]/g, (symbol) => symbol.normalize("NFKC"))
+    .normalize("NFC");
 }
 
 /** Lengths are in code points. Only the server checks uniqueness and the blocklist. */
@@ -15,5 +23,7 @@ export function getDisplayNameProblem(name: string): DisplayNameProblem | null {
   const { length } = [...normalizedName];
   if (length < MIN_DISPLAY_NAME_LENGTH) return "tooShort";
   if (length > MAX_DISPLAY_NAME_LENGTH) return "tooLong";
-  return DISPLAY_NAME_PATTERN.test(normalizedName) ? null : "invalidCharacter";
+  const isValid =
+    ALLOWED_CHARACTERS.test(normalizedName) && !INVISIBLE_CHARACTER.test(normalizedName);
+  return isValid ? null : "invalidCharacter";
 }
