@@ -1,3 +1,4 @@
+import { loadContent } from "../../tools/content/loadContent";
 import { convertToYale, getTones, isValidSyllable, splitPhrase } from "./jyutping";
 
 describe("convertToYale", () => {
@@ -71,5 +72,26 @@ describe("splitPhrase", () => {
 
   test("gives a column without a token an empty reading", () => {
     expect(splitPhrase("你好", "nei5").map((column) => column.jyutping)).toEqual(["nei5", ""]);
+  });
+});
+
+describe("the syllables of the library", () => {
+  const syllables = [
+    ...new Set(loadContent().phrases.flatMap(({ jyutping }) => jyutping.split(/[ -]/))),
+  ];
+
+  test("are written in Yale with the mark and the h of their tone", () => {
+    const marks = ["\u0304", "\u0301", "", "\u0300", "\u0301", ""];
+    const misspelled = syllables.filter((syllable) => {
+      const [tone] = getTones(syllable);
+      const nucleus = `[aeioumn]${marks[tone - 1]}[aiuwg]*${tone >= 4 ? "h" : ""}`;
+      const pattern = `^(ch|ng|[gk]w|[bpmfdtnlgkhwjs])?y?${nucleus}(ng|[mnptk])?$`;
+      return !new RegExp(pattern).test(convertToYale(syllable).normalize("NFD"));
+    });
+    expect(misspelled).toEqual([]);
+  });
+
+  test("stay distinct in Yale", () => {
+    expect(new Set(syllables.map(convertToYale)).size).toBe(syllables.length);
   });
 });

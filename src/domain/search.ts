@@ -7,7 +7,7 @@ import type { Scores } from "./search/scores";
 import { buildTextIndex } from "./search/textIndex";
 import type { TextIndex } from "./search/textIndex";
 import { matchPartialTexts, matchTexts } from "./search/textMatcher";
-import { tokenizeText } from "./search/tokenize";
+import { decomposeText, tokenizeText } from "./search/tokenize";
 
 /** Longer queries are truncated to this many UTF-16 code units. */
 const MAX_QUERY_LENGTH = 200;
@@ -34,9 +34,9 @@ export function buildSearchIndex(phrases: Phrase[], language: Language): SearchI
 }
 
 function findLiteralMatches({ phrases, language }: SearchIndex, symbols: string): Phrase[] {
-  return phrases.filter(
-    ({ translations }) =>
-      translations[language].includes(symbols) || translations.en.includes(symbols),
+  const literal = decomposeText(symbols);
+  return phrases.filter(({ translations }) =>
+    decomposeText(`${translations[language]}\n${translations.en}`).includes(literal),
   );
 }
 

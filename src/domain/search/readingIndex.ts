@@ -1,8 +1,9 @@
 import type { Phrase } from "../content";
 import { parseSyllable } from "../jyutping";
 import { appendValue } from "./multimap";
-import { listSyllableSpellings, listWrittenSpellings } from "./spellings";
+import { isSyllableUnit, listSyllableSpellings, listWrittenSpellings } from "./spellings";
 import type { Spelling } from "./spellings";
+import { CJK_RANGES } from "./tokenize";
 
 /** In `syllables` and `characters`: the position before and after each phrase. */
 export const PHRASE_BOUNDARY = "";
@@ -19,13 +20,14 @@ export interface ReadingIndex {
   phraseIndexes: number[];
   positionsByUnit: Map<string, number[]>;
   spellingsByText: Map<string, Spelling[]>;
+  /** The spellings that can be half-typed: those of two or more letters. */
   spellingsByFirstLetter: Map<string, Spelling[]>;
 }
 
-const WRITTEN_UNIT = /[A-Z]+|[^\s\p{P}]/gu;
+const WRITTEN_UNIT = new RegExp(`[A-Z]+|[${CJK_RANGES}]`, "gu");
 
 function listUnitSpellings(unit: string): Spelling[] {
-  const syllable = parseSyllable(`${unit}1`);
+  const syllable = isSyllableUnit(unit) && parseSyllable(`${unit}1`);
   return syllable ? listSyllableSpellings(syllable) : listWrittenSpellings(unit);
 }
 
@@ -64,7 +66,7 @@ export function buildReadingIndex(phrases: Phrase[]): ReadingIndex {
   for (const unit of positionsByUnit.keys()) {
     for (const spelling of listUnitSpellings(unit)) {
       appendValue(spellingsByText, spelling.text, spelling);
-      appendValue(spellingsByFirstLetter, spelling.text[0], spelling);
+      if (spelling.text.length > 1) appendValue(spellingsByFirstLetter, spelling.text[0], spelling);
     }
   }
   return {

@@ -2,6 +2,7 @@ import { appendValue } from "./multimap";
 import { spellChineseNumber } from "./numbers";
 import type { ReadingIndex } from "./readingIndex";
 import { PENALTY } from "./scores";
+import { isSyllableUnit } from "./spellings";
 import type { Spelling } from "./spellings";
 import { CJK_RANGES, decomposeText, foldCharacters } from "./tokenize";
 
@@ -31,6 +32,7 @@ interface ReadingQuery {
 
 const MAX_SPELLING_LENGTH = 12;
 const TONE_MARK = /[\u0300\u0301\u0304]/;
+const OTHER_MARK = /[\u0302\u0303\u0305-\u036f\u00ad\u200b-\u200d]/g;
 const SEPARATOR = new RegExp(`[^a-z0-9\u0300\u0301\u0304${CJK_RANGES}]+`, "gu");
 /** Tones 7 to 9 are the traditional numbers of tones 1, 3 and 6 before p, t and k. */
 const TONES_BY_DIGIT = "0123456136";
@@ -40,6 +42,7 @@ const LOW_TONES_BY_MARK: Record<string, string> = { "\u0301": "5", "\u0300": "4"
 
 function parseQuery(query: string): ReadingQuery {
   const markedText = decomposeText(query)
+    .replace(OTHER_MARK, "")
     .replace(/([a-z])[1-6][-*]([1-6])/g, "$1$2") // A changed tone: waa6-2, waa6*2.
     .replace(SEPARATOR, " ")
     .replace(/([a-z]) (?=\d(?!\d| ?[\u3400-\u9fff]))/g, "$1") // A detached tone: "do 1".
@@ -58,7 +61,7 @@ function parseQuery(query: string): ReadingQuery {
 }
 
 function createEdge(query: ReadingQuery, start: number, spelling: Spelling): Edge {
-  const isWritten = !isSyllable(spelling.unit);
+  const isWritten = !isSyllableUnit(spelling.unit);
   let end = start + spelling.text.length;
   let { penalty } = spelling;
   let tones: string | undefined;
@@ -73,10 +76,6 @@ function createEdge(query: ReadingQuery, start: number, spelling: Spelling): Edg
   }
   if (query.text[end] === " ") end++;
   return { end, penalty, tones, isWritten, isPrefix: false };
-}
-
-function isSyllable(unit: string): boolean {
-  return unit >= "a" && unit < "{";
 }
 
 /** Adds an edge for each unit that `prefix`, the half-typed end of the query, could become. */
@@ -95,7 +94,7 @@ function addPrefixEdges(
       end,
       penalty,
       tones: undefined,
-      isWritten: !isSyllable(unit),
+      isWritten: !isSyllableUnit(unit),
       isPrefix: true,
     });
   }

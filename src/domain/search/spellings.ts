@@ -13,6 +13,10 @@ export interface Spelling {
   isLowTone?: boolean;
 }
 
+export function isSyllableUnit(unit: string): boolean {
+  return unit[0] >= "a" && unit[0] <= "z";
+}
+
 type PartSpelling = Omit<Spelling, "unit">;
 
 /** By Jyutping initial: mergers, and English or Hong Kong government spellings. "-" is none. */
@@ -167,12 +171,24 @@ function listFinalSpellings(final: string): PartSpelling[] {
   ];
 }
 
+function memoize<T>(compute: (key: string) => T): (key: string) => T {
+  const cache = new Map<string, T>();
+  return (key) => {
+    const value = cache.get(key) ?? compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+const getInitialSpellings = memoize(listInitialSpellings);
+const getFinalSpellings = memoize(listFinalSpellings);
+
 /** Returns each spelling of the initial joined to each spelling of the final. */
 export function listSyllableSpellings({ initial, final }: Syllable): Spelling[] {
   const unit = initial + final;
   const spellings: Spelling[] = [];
-  const finalSpellings = listFinalSpellings(final);
-  for (const start of listInitialSpellings(initial)) {
+  const finalSpellings = getFinalSpellings(final);
+  for (const start of getInitialSpellings(initial)) {
     for (const end of finalSpellings) {
       spellings.push({
         text: start.text === "y" && end.text[0] === "y" ? end.text : start.text + end.text,
@@ -188,7 +204,9 @@ export function listSyllableSpellings({ initial, final }: Syllable): Spelling[] 
 /** `unit` is a Han character or an uppercase Latin word. */
 export function listWrittenSpellings(unit: string): Spelling[] {
   const spellings = [{ text: foldCharacters(unit.toLowerCase()), unit, penalty: 0 }];
-  for (const homophone of foldCharacters(HOMOPHONES[unit] ?? "")) {
+  const homophones = HOMOPHONES[unit];
+  if (!homophones) return spellings;
+  for (const homophone of foldCharacters(homophones)) {
     // People without the character on their keyboard type "o" for its 口 radical: o既 for 嘅.
     const texts = homophone === "d" ? [homophone] : [homophone, `o${homophone}`];
     spellings.push(...texts.map((text) => ({ text, unit, penalty: PENALTY.approximate })));

@@ -9,11 +9,13 @@ import { CONTRACTION_HOMOGRAPHS, findLongForm, SYNONYMS } from "./wordForms";
 /** A translation, one sense of a translation, or the characters of a phrase. */
 export interface TextDocument {
   phraseIndex: number;
+  text: string;
   tokens: string[];
   /** The tokens without separators. */
   key: string;
-  /** The number of words in their long form; 0 when the text has CJK characters. */
+  /** The number of tokens, with contractions and numbers in their long form. */
   wordCount: number;
+  hasCjk: boolean;
   penalty: number;
 }
 
@@ -31,9 +33,24 @@ const SENSE_MARKER = /[(（;；/]/;
 const HOMOGRAPH_APOSTROPHE = /\b(i|we|he|it|let)['’](ll|re|d|s)\b/i;
 const PARENTHESIS = /[(（].*?[)）]/g;
 
-/** Returns the senses of "Hello; hi (informal)", or nothing for a text with a single sense. */
-function splitSenses(text: string): string[] {
-  return SENSE_MARKER.test(text) ? text.replace(PARENTHESIS, " ").split(SENSE_MARKER) : [];
+/** Also indexes each contraction and number under the words of its long form. */
+function addLongForms(
+  documents: TextDocument[],
+  documentIndexesByWord: Map<string, number[]>,
+): void {
+  documentIndexesByWord.forEach((documentIndexes, word) => {
+    const longForm = findLongForm(word);
+    if (!longForm) return;
+    const isHomograph = CONTRACTION_HOMOGRAPHS.has(word);
+    const isPlainWord = (documentIndex: number): boolean =>
+      isHomograph && !HOMOGRAPH_APOSTROPHE.test(documents[documentIndex].text);
+    // "I'll" must not be found as "ill", a synonym of "sick".
+    if (isHomograph) documentIndexesByWord.set(word, documentIndexes.filter(isPlainWord));
+    for (const documentIndex of documentIndexes.filter((candidate) => !isPlainWord(candidate))) {
+      for (const part of longForm) appendValue(documentIndexesByWord, part, documentIndex);
+      documents[documentIndex].wordCount += longForm.length - 1;
+    }
+  });
 }
 
 export function buildTextIndex(phrases: Phrase[], language: Language): TextIndex {
@@ -42,40 +59,45 @@ export function buildTextIndex(phrases: Phrase[], language: Language): TextIndex
 
   function addDocument(text: string, phraseIndex: number, penalty: number): void {
     const tokens = tokenizeText(text);
-    const words = tokens.filter(isLatinToken);
-    let wordCount = words.length;
-    for (const word of words) {
-      const longForm = findLongForm(word);
-      const isHomograph = longForm !== undefined && CONTRACTION_HOMOGRAPHS.has(word);
-      if (!longForm || (isHomograph && !HOMOGRAPH_APOSTROPHE.test(text))) {
-        appendValue(documentIndexesByWord, word, documents.length);
-        continue;
-      }
-      // "I'll" must not be found as "ill", a synonym of "sick".
-      for (const term of isHomograph ? longForm : [word, ...longForm]) {
-        appendValue(documentIndexesByWord, term, documents.length);
-      }
-      wordCount += longForm.length - 1;
+    let hasCjk = false;
+    for (let position = 0; position < tokens.length; position++) {
+      const token = tokens[position];
+      if (isLatinToken(token)) appendValue(documentIndexesByWord, token, documents.length);
+      else hasCjk = true;
     }
-    if (words.length < tokens.length) wordCount = 0;
-    documents.push({ phraseIndex, tokens, key: tokens.join(""), wordCount, penalty });
+    documents.push({
+      phraseIndex,
+      text,
+      tokens,
+      key: tokens.join(""),
+      wordCount: tokens.length,
+      hasCjk,
+      penalty,
+    });
   }
 
-  const languages: Language[] = language === "en" ? ["en"] : [language, "en"];
+  function addTranslation(text: string, phraseIndex: number): void {
+    addDocument(text, phraseIndex, 0);
+    if (!SENSE_MARKER.test(text)) return;
+    // "Hello; hi (informal)" is also a whole match for "hello" and for "hi".
+    for (const sense of text.replace(PARENTHESIS, " ").split(SENSE_MARKER)) {
+      addDocument(sense, phraseIndex, PENALTY.equivalent);
+    }
+  }
+
   phrases.forEach(({ hanzi, translations }, phraseIndex) => {
     // Only the reading index tells 麵 from 面, so its score for the same match must be the lower.
     addDocument(hanzi, phraseIndex, PENALTY.synonym);
-    for (const text of languages.map((key) => translations[key])) {
-      addDocument(text, phraseIndex, 0);
-      for (const sense of splitSenses(text)) addDocument(sense, phraseIndex, PENALTY.equivalent);
-    }
+    addTranslation(translations.en, phraseIndex);
+    if (language !== "en") addTranslation(translations[language], phraseIndex);
   });
+  addLongForms(documents, documentIndexesByWord);
 
   const vocabulary = [...new Set([...documentIndexesByWord.keys(), ...SYNONYMS.keys()])];
   return {
     documents,
     documentIndexesByWord,
-    cjkTable: buildStringTable(documents.map(({ key, wordCount }) => (wordCount === 0 ? key : ""))),
+    cjkTable: buildStringTable(documents.map(({ key, hasCjk }) => (hasCjk ? key : ""))),
     vocabulary,
     vocabularyTable: buildStringTable(vocabulary),
   };

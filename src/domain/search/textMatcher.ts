@@ -45,7 +45,7 @@ function splitCompound(index: TextIndex, word: string): string[] {
 
 function getScope(document: TextDocument, queryKey: string, tokenCount: number): number {
   if (document.key === queryKey) return SCOPE.whole;
-  if (document.wordCount === tokenCount) return SCOPE.allWords;
+  if (!document.hasCjk && document.wordCount === tokenCount) return SCOPE.allWords;
   return document.key.includes(queryKey) ? SCOPE.contiguous : SCOPE.scattered;
 }
 

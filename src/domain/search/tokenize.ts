@@ -6,10 +6,11 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /** Accents, apostrophes, invisible characters, and the separator in "1,000". */
 const IGNORED = /[\u0300-\u036f'`‘’ʼ\u00ad\u200b-\u200d\u2060\ufe00-\ufe0f]|[,.](?=\d{3})/g;
+const NON_ASCII = /[^ -~]/;
 const FOLDABLE = /[\u30a1-\u30f6\u4e00-\u9fff]/g;
-/** The body of a character class: jamo, kana, Han, and the surrogates of supplementary Han. */
+/** The body of a character class: jamo, kana and Han. */
 export const CJK_RANGES =
-  "\u1100-\u11ff\u3005\u3041-\u309a\u30a1-\u30fa\u30fc\u3400-\u9fff\u{20000}-\u{3ffff}";
+  "\u1100-\u11ff\u3005\u3007\u3041-\u309a\u30a1-\u30fa\u30fc\u3400-\u9fff\u{20000}-\u{3ffff}";
 const TOKEN = new RegExp(`[a-z0-9]+|[${CJK_RANGES}]+`, "gu");
 
 const foldedCharacters = new Map<string, string>();
@@ -36,7 +37,8 @@ export function decomposeText(text: string): string {
 
 /** Splits `text` into folded Latin words and runs of CJK characters, dropping everything else. */
 export function tokenizeText(text: string): string[] {
-  return foldCharacters(decomposeText(text).replace(IGNORED, "")).match(TOKEN) ?? [];
+  const folded = NON_ASCII.test(text) ? foldCharacters(decomposeText(text)) : text.toLowerCase();
+  return folded.replace(IGNORED, "").match(TOKEN) ?? [];
 }
 
 export function isLatinToken(token: string): boolean {
