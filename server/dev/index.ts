@@ -1,6 +1,6 @@
 /** The dev server: prepares a local database, prints sign-in codes and has a test login. */
 import type { Pool } from "pg";
-import { importPack, PackConflictError } from "../src/lib/content/importPack.js";
+import { importPack } from "../src/lib/content/importPack.js";
 import { BUNDLED_PACK_DIRECTORY, readPack } from "../src/lib/content/packFiles.js";
 import { createLogger } from "../src/lib/logger.js";
 import { startServer, stopOnSignal } from "../src/lib/server.js";
@@ -10,23 +10,17 @@ import { TEST_LOGIN } from "./testLogin.js";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/hou_lek";
 
-/** Unlike a release, also takes a pack that was edited without a new version number. */
+/** Unlike a release, takes a pack that was edited without a new version number. */
 async function loadBundledPack(pool: Pool): Promise<void> {
   const pack = await readPack(BUNDLED_PACK_DIRECTORY);
-  try {
-    await importPack(pool, pack);
-  } catch (error) {
-    if (!(error instanceof PackConflictError)) throw error;
-    const { rowCount: editCount } = await pool.query("SELECT FROM draft_changes");
-    const { rowCount: versionCount } = await pool.query("SELECT FROM content_versions");
-    if (editCount !== 0 || versionCount !== 1) {
-      console.warn(`Keeping the content that was edited in the database. ${error.message}`);
-      return;
-    }
+  const { rowCount: editCount } = await pool.query("SELECT FROM draft_changes");
+  const { rowCount: versionCount } = await pool.query("SELECT FROM content_versions");
+  const holdsOnlyAnImport = editCount === 0 && versionCount === 1;
+  if (holdsOnlyAnImport) {
     await pool.query(`TRUNCATE draft_phrases, draft_categories, published_phrases,
       published_categories, content_versions`);
-    await importPack(pool, pack);
   }
+  await importPack(pool, pack);
 }
 
 const databaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
@@ -43,7 +37,9 @@ try {
 await migrateDatabase(databaseUrl);
 
 const services = createLocalServices(databaseUrl, createLogger("warn"));
-await loadBundledPack(services.pool);
+await loadBundledPack(services.pool).catch((error: Error) =>
+  console.warn(`The content pack was not imported: ${error.message}`),
+);
 
 const server = await startServer(
   {

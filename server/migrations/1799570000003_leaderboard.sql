@@ -57,6 +57,9 @@ BEGIN
 END
 $$;
 
-CREATE TRIGGER update_score_counts
+-- Users share these rows. Deferred, the trigger locks them for the commit only, and never while
+-- the database waits for the server's next statement.
+CREATE CONSTRAINT TRIGGER update_score_counts
 AFTER INSERT OR DELETE OR UPDATE OF display_name, total_xp, weekly_xp, week_start ON users
+DEFERRABLE INITIALLY DEFERRED
 FOR EACH ROW EXECUTE FUNCTION update_score_counts();

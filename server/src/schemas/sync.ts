@@ -18,9 +18,12 @@ const xpEventSchema = z
     amount: z.int().meta({ description: "lesson 10, quiz_correct 2, perfect_quiz 5, review 1." }),
     reason: xpReasonSchema,
     createdAt: timestampSchema,
-    localDate: z.iso.date().meta({
-      description: "Stored as the nearest date that some time zone gives for createdAt.",
-    }),
+    localDate: z.iso
+      .date()
+      .refine((date) => !date.startsWith("0000"), { error: "must not be in the year 0" })
+      .meta({
+        description: "Stored as the nearest date that some time zone gives for createdAt.",
+      }),
     dailyGoal: dailyGoalSchema.meta({ description: "20, 50 or 100." }),
   })
   .refine((event) => event.amount === XP_AMOUNTS[event.reason], {

@@ -3,9 +3,6 @@ import { runInTransaction } from "../database.js";
 import type { ContentPack } from "./packFiles.js";
 import { getContentVersion } from "./publishedContent.js";
 
-/** The pack is valid but contradicts what the database holds. */
-export class PackConflictError extends Error {}
-
 async function listDraftChanges(client: PoolClient): Promise<string> {
   const { rows } = await client.query<{ id: string }>("SELECT id FROM draft_changes LIMIT 10");
   return rows.map((row) => row.id).join(", ");
@@ -42,7 +39,7 @@ async function assertPhraseVersions(
   for (const { id, contentVersion } of phrases) {
     const minVersion = changedIds.has(id) ? publishedVersion + 1 : 1;
     if (contentVersion < minVersion || contentVersion > manifest.version) {
-      throw new PackConflictError(
+      throw new Error(
         `Phrase ${id} has contentVersion ${contentVersion}; expected ${minVersion} to ${manifest.version}.`,
       );
     }
@@ -82,13 +79,13 @@ export function importPack(pool: Pool, pack: ContentPack): Promise<boolean> {
       const differingIds = await listDraftChanges(client);
       await client.query("ROLLBACK TO comparison");
       if (!differingIds) return false;
-      throw new PackConflictError(
+      throw new Error(
         `Version ${version} is already published with different content: ${differingIds}.`,
       );
     }
 
     const editedIds = await listDraftChanges(client);
-    if (editedIds) throw new PackConflictError(`The draft has unpublished changes: ${editedIds}.`);
+    if (editedIds) throw new Error(`The draft has unpublished changes: ${editedIds}.`);
     await replaceDraft(client, pack);
     await assertPhraseVersions(client, pack, publishedVersion);
     await publishDraft(client, pack);

@@ -6,7 +6,7 @@ const splitTerms = (...lines: string[]): string[] => lines.flatMap((line) => lin
 export const AMBIGUOUS_ENGLISH_TERMS = new Set(
   splitTerms(
     "abo abeed anal anus arse ass boob chink cock cuck cum dick dyke fag hooker kike negro orgy",
-    "penis piss prick rape scat semen sex shit tit turd twat wank",
+    "penis piss porn prick rape scat semen sex shit tit turd twat wank",
   ),
 );
 
@@ -14,10 +14,10 @@ export const AMBIGUOUS_ENGLISH_TERMS = new Set(
 export const BLOCKED_WORDS = new Set(
   splitTerms(
     // English
-    "anal anus arse ass boob boobs chink cock cocks cuck cum fag fags nazi orgy penis piss prick",
-    "rape rapist sex shit shits shitty tits turd twat wank wanker",
+    "anal anus arse ass boob boobs chink cock cocks cuck cum fag fags hitler nazi orgy penis piss prick",
+    "porn porno rape rapist sex shit shits shitty tits turd twat wank wanker",
     // Spanish
-    "cabron chinga culo joder marica pendeja pendejo polla puta putas puto verga zorra",
+    "cabron chinga culo joder marica maricon pendeja pendejo polla puta putas puto verga zorra",
     // Portuguese
     "bosta cuzao foda foder merda porra punheta viado xoxota",
     // Romanized Cantonese and Mandarin
@@ -27,12 +27,12 @@ export const BLOCKED_WORDS = new Set(
   ),
 );
 
-/** Blocked anywhere in the name, also across spaces, underscores and hyphens. */
+/** Blocked inside a word, and when written as several words. */
 export const BLOCKED_SUBSTRINGS = splitTerms(
   // English
-  "arsehole asshole bullshit cocksuck dickhead dumbass faggot fuck hitler nigger shithead",
+  "arsehole asshole bullshit cocksuck dickhead dumbass faggot fuck nigger shithead",
   // Spanish
-  "chingada gilipollas hijodeputa hijueputa maricon mierda putamadre",
+  "chingada gilipollas hijodeputa hijueputa mierda putamadre",
   // Portuguese
   "arrombado boceta buceta caralho filhodaputa fodase putaria",
   // Cantonese
@@ -47,12 +47,15 @@ export const BLOCKED_SUBSTRINGS = splitTerms(
   "씨발 시발 씨팔 개새끼 병신 좆 지랄 섹스 창녀 쪽바리 짱깨 느금마",
 );
 
-/** Removed before matching: real names and words that contain a blocked term. */
+/** Removed before matching: patterns of real names and words that contain a blocked term. */
 export const ALLOWED_SUBSTRINGS = [
-  // Fuk Wah, Fukuda
-  "fuk(?!c|er|ing|you| ?u\\b| you| off)",
+  // Fuk Wah, Fukuda, Fu Ming, Bich Ngoc
+  "fuk(?!c|er|ing| ?you| u\\b| off)",
+  "\\bfu\\b(?! c?k\\b| king)",
+  "\\bbich\\b",
   "scunthorpe",
   "niger(?=ia|\\b)",
+  // Jason99
   "(?<=[a-z])on(?=9)",
   "パチンコ",
   "ぱちんこ",

@@ -24,29 +24,46 @@ const englishMatcher = new RegExpMatcher({
 
 const allowedPattern = new RegExp(ALLOWED_SUBSTRINGS.join("|"), "g");
 
-/** Lowercases `name`, drops Latin accents, and puts single spaces between its words. */
+/** Lowercases `name`, drops Latin accents, and keeps spaces only between Latin words. */
 function normalizeName(name: string): string {
-  return name
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .normalize("NFC")
-    .toLowerCase()
-    .replace(/[ _-]+/g, " ");
+  return (
+    name
+      .normalize("NFKD")
+      .replace(/[\u0300-\u036f]/g, "")
+      .normalize("NFC")
+      .toLowerCase()
+      .replace(/[ _-]+/g, " ")
+      .replace(/(?<!\w) | (?!\w)/g, "")
+      // Letters that are spaced out form one word.
+      .replace(/(?<=\b[a-z]) (?=[a-z]\b)/g, "")
+  );
+}
+
+/** Reads the digits inside a word as letters. */
+function decodeLeet(text: string): string {
+  return text.replace(/(?<=[a-z]\d*)\d(?=\d*[a-z])/g, (digit) => LEET_LETTERS[digit] ?? digit);
+}
+
+/** Returns each run of consecutive words, joined: "a b" gives "a", "ab" and "b". */
+function listWordRuns(words: string[]): string[] {
+  return words.flatMap((_word, start) =>
+    words.slice(start).map((_next, offset) => words.slice(start, start + offset + 1).join("")),
+  );
 }
 
 function containsBlockedSpelling(text: string): boolean {
   const words = text.split(/[^a-z]+/);
-  const joinedText = text.replaceAll(" ", "");
+  const wordRuns = listWordRuns(words);
   return (
     englishMatcher.hasMatch(text) ||
-    [...words, joinedText].some((word) => BLOCKED_WORDS.has(word)) ||
-    BLOCKED_SUBSTRINGS.some((term) => joinedText.includes(term))
+    words.some((word) => BLOCKED_WORDS.has(word)) ||
+    BLOCKED_SUBSTRINGS.some((term) => text.includes(term) || wordRuns.includes(term))
   );
 }
 
 export function containsBlockedTerm(name: string): boolean {
   const spellings = [name, name.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2")]
     .map((spelling) => normalizeName(spelling).replace(allowedPattern, "."))
-    .flatMap((text) => [text, text.replace(/\d/g, (digit) => LEET_LETTERS[digit] ?? digit)]);
+    .flatMap((text) => [text, decodeLeet(text)]);
   return spellings.some(containsBlockedSpelling);
 }
