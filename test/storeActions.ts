@@ -2,7 +2,6 @@ import { createLessonSession } from "../src/domain/lessonSession";
 import { findLesson } from "../src/domain/library";
 import { GRADES, type Grade } from "../src/domain/scheduler";
 import { finishLesson, startQuiz } from "../src/store/lessonThunks";
-import { refreshDueSummary } from "../src/store/progressThunks";
 import { gradeCurrentCard, startReview } from "../src/store/reviewThunks";
 import { selectSession } from "../src/store/selectors";
 import type { AppStore } from "../src/store/store";
@@ -26,5 +25,4 @@ export async function reviewCards(store: AppStore, cardCount = 50, grade: Grade 
   await store.dispatch(startReview());
   const gradedCount = Math.min(cardCount, store.getState().review.items.length);
   for (let index = 0; index < gradedCount; index++) await store.dispatch(gradeCurrentCard(grade));
-  await store.dispatch(refreshDueSummary());
 }

@@ -83,3 +83,26 @@ export function listEarnedAchievementIds(counts: AchievementCounts): Achievement
     ({ conditionType, threshold }) => counts[conditionType] >= threshold,
   ).map(({ id }) => id);
 }
+
+export interface AchievementStatus {
+  achievement: Achievement;
+  count: number;
+  unlockedAt: string | undefined;
+}
+
+/** Returns unlocked badges first, then the locked ones that are nearest to their threshold. */
+export function listAchievementStatuses(
+  counts: AchievementCounts,
+  userAchievements: UserAchievement[],
+): AchievementStatus[] {
+  const getCompletion = ({ achievement, count, unlockedAt }: AchievementStatus): number =>
+    unlockedAt ? 1 : count / achievement.threshold;
+  return ACHIEVEMENTS.map((achievement) => ({
+    achievement,
+    count: counts[achievement.conditionType],
+    unlockedAt: userAchievements.find((row) => row.achievementId === achievement.id)?.unlockedAt,
+  })).sort(
+    (a, b) =>
+      getCompletion(b) - getCompletion(a) || a.achievement.threshold - b.achievement.threshold,
+  );
+}

@@ -1,6 +1,7 @@
 import { getLocalDate, getStartOfDate, shiftDate, type Moment } from "./dates";
 
 export const GRADES = { again: 0, hard: 1, good: 2, easy: 3 } as const;
+export const GRADE_NAMES = ["again", "hard", "good", "easy"] as const;
 
 export type GradeName = keyof typeof GRADES;
 export type Grade = (typeof GRADES)[GradeName];

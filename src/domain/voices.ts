@@ -44,3 +44,5 @@ export function rankCantoneseVoices(voices: Voice[]): Voice[] {
 export function getUtteranceLanguage(voice: Voice): string | undefined {
   return normalizeTag(voice.language).startsWith("yue") ? "yue" : undefined;
 }
+
+export const VOICE_SAMPLE = { hanzi: "歡迎嚟香港", jyutping: "fun1 jing4 lai4 hoeng1 gong2" };

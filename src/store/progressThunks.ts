@@ -44,14 +44,6 @@ export function refreshProgressIfClockChanged(): AppThunk {
   };
 }
 
-export function refreshDueSummary(): AppThunk {
-  return async (dispatch, getState, { database, clock }) => {
-    const { userId } = getState().account;
-    const { now } = clock.getMoment();
-    dispatch(setDueSummary(await database.transact((sql) => loadDueSummary(sql, userId, now))));
-  };
-}
-
 export function toggleBookmark(phraseId: string): AppThunk {
   return async (dispatch, getState, { database, clock }) => {
     const { account, progress } = getState();

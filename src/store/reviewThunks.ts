@@ -1,10 +1,10 @@
-import { loadDueItems, saveReviewItems } from "../db/reviewItems";
+import { loadDueItems, loadDueSummary, saveReviewItems } from "../db/reviewItems";
 import { clearUndoneReview, markReviewUndone } from "../db/undoneReviews";
 import { gradeReviewItem, type Grade } from "../domain/scheduler";
 import { createXpEvent } from "../domain/xp";
 import { awardXp } from "./awardXp";
 import { setClock, toClockState } from "./clockSlice";
-import { recordXpAward } from "./progressSlice";
+import { recordXpAward, setDueSummary } from "./progressSlice";
 import { recordGrade, removeLastGrade, setReviewItems } from "./reviewSlice";
 import type { AppThunk } from "./store";
 
@@ -23,19 +23,27 @@ export function gradeCurrentCard(grade: Grade): AppThunk {
     const { completedLessons } = progress;
     const moment = clock.getMoment();
     const item = review.items[review.grades.length];
+    const isLastCard = review.grades.length === review.items.length - 1;
 
-    const award = await database.transact(async (sql) => {
+    const { award, due } = await database.transact(async (sql) => {
       const gradedItem = gradeReviewItem(item, grade, moment.now, moment.timeZone);
       await saveReviewItems(sql, userId, [gradedItem]);
       const hasEarnedXp = await clearUndoneReview(sql, userId, item.phraseId);
       const events = hasEarnedXp
         ? []
         : [createXpEvent(createUuid(), "review", settings.dailyGoal, moment)];
-      return awardXp(sql, { userId, events, library, completedLessons, moment });
+      return {
+        award: await awardXp(sql, { userId, events, library, completedLessons, moment }),
+        // Counting takes longer the more items are due, so it runs once for each session.
+        due: isLastCard
+          ? await loadDueSummary(sql, userId, moment.now)
+          : { ...progress.due, dueCount: Math.max(0, progress.due.dueCount - 1) },
+      };
     });
 
     dispatch(setClock(toClockState(moment)));
     dispatch(recordXpAward(award));
+    dispatch(setDueSummary(due));
     dispatch(recordGrade({ grade, earnedXp: award.earnedXp }));
   };
 }
@@ -45,11 +53,13 @@ export function undoLastGrade(): AppThunk {
   return async (dispatch, getState, { database, clock }) => {
     const { account, review } = getState();
     const item = review.items[review.grades.length - 1];
-    const updatedAt = clock.getMoment().now.toISOString();
-    await database.transact(async (sql) => {
-      await saveReviewItems(sql, account.userId, [{ ...item, updatedAt }]);
+    const { now } = clock.getMoment();
+    const due = await database.transact(async (sql) => {
+      await saveReviewItems(sql, account.userId, [{ ...item, updatedAt: now.toISOString() }]);
       await markReviewUndone(sql, account.userId, item.phraseId);
+      return loadDueSummary(sql, account.userId, now);
     });
+    dispatch(setDueSummary(due));
     dispatch(removeLastGrade());
   };
 }

@@ -1,11 +1,13 @@
-import { createSelector } from "@reduxjs/toolkit";
-import { getAchievementCounts } from "../domain/achievements";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { getAchievementCounts, listAchievementStatuses } from "../domain/achievements";
 import type { Language } from "../domain/content";
 import { findNextLesson, getCategoryProgress, getLessonKey } from "../domain/lessonProgress";
 import type { CompletedLessons } from "../domain/lessonProgress";
 import type { LessonSession } from "../domain/lessonSession";
 import { findLesson, findPhrases } from "../domain/library";
 import type { Lesson, LessonReference, Library } from "../domain/library";
+import { buildSearchIndex } from "../domain/search";
+import type { Romanization } from "../domain/settings";
 import { getCurrentStreak, type DayTotal } from "../domain/streak";
 import type { RootState } from "./store";
 
@@ -13,8 +15,16 @@ export function selectLibrary(state: RootState): Library {
   return state.library;
 }
 
+export function selectIsGuest(state: RootState): boolean {
+  return state.account.email === null;
+}
+
 export function selectLanguage(state: RootState): Language {
   return state.settings.uiLanguage;
+}
+
+export function selectRomanization(state: RootState): Romanization {
+  return state.settings.romanization;
 }
 
 export function selectCompletedLessons(state: RootState): CompletedLessons {
@@ -63,9 +73,21 @@ export const selectLearnedPhraseCount = createSelector(
     ),
 );
 
-export const selectAchievementCounts = createSelector(
+const selectAchievementCounts = createSelector(
   [selectLibrary, selectCompletedLessons, (state: RootState) => state.progress.xp],
   getAchievementCounts,
+);
+
+export const selectAchievementStatuses = createSelector(
+  [selectAchievementCounts, (state: RootState) => state.progress.achievements],
+  listAchievementStatuses,
+);
+
+export const selectSearchIndex = createSelector(
+  [(state: RootState) => state.library.phrases, selectLanguage],
+  buildSearchIndex,
+  // Keeps one index; the default cache would keep one for each language used.
+  { memoize: lruMemoize },
 );
 
 export const selectBookmarkedPhrases = createSelector(

@@ -13,7 +13,8 @@ export const voiceSlice = createSlice({
   initialState,
   reducers: {
     setVoices(state, { payload }: PayloadAction<Voice[]>) {
-      state.voices = payload;
+      // An unchanged list keeps its identity, so that Voice Check does not replay its sample.
+      if (JSON.stringify(state.voices) !== JSON.stringify(payload)) state.voices = payload;
     },
   },
 });

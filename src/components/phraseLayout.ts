@@ -1,0 +1,56 @@
+import { MIN_TOUCH_SIZE } from "../constants/layout";
+import type { PhraseColumn } from "../domain/jyutping";
+
+interface ColumnLayout {
+  rows: PhraseColumn[][];
+  columnWidth: number;
+}
+
+const MIN_COLUMN_WIDTH = MIN_TOUCH_SIZE + 2;
+/** Indexed by the number of rows minus one. */
+const MAX_COLUMN_WIDTHS = [76, 58, 50];
+const PUNCTUATION_WIDTH = 0.35;
+
+export function isLatinText(text: string): boolean {
+  return /^[a-z]/i.test(text);
+}
+
+/** Returns the width of `column` in units of one character's column. */
+function measureColumn({ text, jyutping, punctuation }: PhraseColumn): number {
+  const textWidth = isLatinText(text) ? Math.max(text.length * 0.4, jyutping.length * 0.17, 1) : 1;
+  return textWidth + (punctuation ? PUNCTUATION_WIDTH : 0);
+}
+
+function measureRow(row: PhraseColumn[]): number {
+  return row.reduce((width, column) => width + measureColumn(column), 0);
+}
+
+function splitEvenly(columns: PhraseColumn[], maxRowWidth: number): PhraseColumn[][] {
+  for (let rowCount = 1; rowCount < columns.length; rowCount++) {
+    const getStart = (rowIndex: number): number =>
+      Math.ceil((rowIndex * columns.length) / rowCount);
+    const rows = Array.from({ length: rowCount }, (_, index) =>
+      columns.slice(getStart(index), getStart(index + 1)),
+    );
+    if (rows.every((row) => measureRow(row) <= maxRowWidth)) return rows;
+  }
+  return columns.map((column) => [column]);
+}
+
+/** Uses the fewest rows that fit, and breaks at the phrase's commas when that costs no extra row. */
+export function layOutColumns(columns: PhraseColumn[], availableWidth: number): ColumnLayout {
+  const maxRowWidth = availableWidth / MIN_COLUMN_WIDTH;
+  const clauses: PhraseColumn[][] = [];
+  columns.forEach((column, index) => {
+    if (index === 0 || columns[index - 1].punctuation) clauses.push([]);
+    clauses[clauses.length - 1].push(column);
+  });
+  const evenRows = splitEvenly(columns, maxRowWidth);
+  const clauseRows = clauses.flatMap((clause) => splitEvenly(clause, maxRowWidth));
+  const rows = clauseRows.length <= evenRows.length ? clauseRows : evenRows;
+  const fittingWidth = Math.floor(availableWidth / Math.max(...rows.map(measureRow))) - 1;
+  return {
+    rows,
+    columnWidth: Math.min(fittingWidth, MAX_COLUMN_WIDTHS[rows.length - 1] ?? MIN_COLUMN_WIDTH),
+  };
+}

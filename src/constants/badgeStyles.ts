@@ -1,0 +1,50 @@
+import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { AchievementId, ConditionType } from "../domain/achievements";
+import { COLORS } from "./colors";
+
+export const BADGE_COLORS: Record<ConditionType, string> = {
+  lessons_completed: COLORS.success,
+  streak: COLORS.streak,
+  xp_total: COLORS.xp,
+  reviews_done: COLORS.information,
+  category_completed: COLORS.violet,
+};
+
+export const BADGE_ICONS: Record<AchievementId, keyof typeof MaterialCommunityIcons.glyphMap> = {
+  "ding-ding": "tram",
+  "pineapple-bun": "fruit-pineapple",
+  octopus: "contactless-payment",
+  "red-minibus": "van-passenger",
+  "mid-levels": "escalator-up",
+  "peak-tram": "tram-side",
+  "ngong-ping": "gondola",
+  "tai-mo-shan": "summit",
+  "milk-tea": "coffee",
+  "wok-hei": "fire",
+  "tai-chi": "yin-yang",
+  "slow-soup": "pot-steam",
+  "typhoon-proof": "weather-hurricane",
+  "lion-rock": "image-filter-hdr",
+  "noonday-gun": "clock-time-twelve",
+  "fire-dragon": "torch",
+  "lai-see": "email",
+  "egg-tart": "muffin",
+  "add-oil": "oil",
+  "neon-lights": "lightning-bolt",
+  "temple-street": "storefront",
+  "golden-bauhinia": "flower",
+  "harbour-fireworks": "firework",
+  "tai-pan": "crown",
+  "fish-ball": "fish",
+  "dim-sum": "food-takeout-box",
+  "wonton-noodles": "noodles",
+  "yum-cha": "tea",
+  mahjong: "dice-multiple",
+  "dragon-boat": "rowing",
+  sifu: "karate",
+  "star-ferry": "ferry",
+  "island-hopper": "island",
+  "dragons-back": "hiking",
+  kaifong: "home-group",
+  hongkonger: "city-variant",
+};

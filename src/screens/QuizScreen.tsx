@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from "react";
+import { AnswerOption, getAnswerState } from "../components/AnswerOption";
+import { AnswerPanel } from "../components/AnswerPanel";
+import { AppText, CantoneseText } from "../components/AppText";
+import { ProgressHeader } from "../components/Header";
+import { MissingContent } from "../components/MissingContent";
+import { Screen } from "../components/Screen";
+import { isSessionResumable, type LessonSession } from "../domain/lessonSession";
+import { findLesson, findPhrases } from "../domain/library";
+import { resolveQuestionType } from "../domain/quiz";
+import { useSave } from "../hooks/useSave";
+import { useTranslator } from "../hooks/useTranslator";
+import type { ScreenProps } from "../navigation/routes";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { finishLesson, saveSession } from "../store/lessonThunks";
+import { selectLibrary, selectSession } from "../store/selectors";
+import { selectIsMuted } from "../store/voiceThunks";
+import { AnswerDetails } from "./quiz/AnswerDetails";
+import { QuestionPrompt } from "./quiz/QuestionPrompt";
+
+export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactElement {
+  const dispatch = useAppDispatch();
+  const save = useSave();
+  const { language } = useTranslator();
+  const library = useAppSelector(selectLibrary);
+  const isMuted = useAppSelector(selectIsMuted);
+  // A copy, because finishing deletes the stored session while this screen is still visible.
+  const [session, setSession] = useState(
+    useAppSelector((state) => selectSession(state, route.params)),
+  );
+  const lesson = findLesson(library, route.params);
+  if (!lesson || !session || !isSessionResumable(session, library)) return <MissingContent />;
+
+  const { questions, questionIndex, answerIds } = session;
+  const question = questions[questionIndex];
+  const [phrase] = findPhrases(library, [question.phraseId]);
+  const answerId = answerIds.at(questionIndex);
+  const canListen = !isMuted && !session.isListeningDeclined;
+  const type = resolveQuestionType(question.type, phrase, language, canListen);
+  const areOptionsCantonese = type === "meaningToCharacters" || type === "jyutpingToCharacters";
+
+  const updateSession = (changes: Partial<LessonSession>): Promise<void> =>
+    save(async () => {
+      const updatedSession = { ...session, ...changes };
+      await dispatch(saveSession(updatedSession));
+      setSession(updatedSession);
+    });
+
+  const continueQuiz = (): Promise<void> => {
+    if (questionIndex < questions.length - 1)
+      return updateSession({ questionIndex: questionIndex + 1 });
+    return save(async () => {
+      const result = await dispatch(finishLesson(lesson, session));
+      navigation.replace("QuizSummary", { categoryId: lesson.categoryId, result });
+    });
+  };
+
+  return (
+    <Screen
+      scrollKey={questionIndex}
+      header={<ProgressHeader position={questionIndex + 1} total={questions.length} />}
+      bottomPanel={
+        answerId && (
+          <AnswerPanel
+            isCorrect={answerId === phrase.id}
+            answerText={`${phrase.hanzi}: ${phrase.translations[language]}`}
+            spokenText={phrase.hanzi}
+            onContinue={continueQuiz}
+          >
+            <AnswerDetails phrase={phrase} isHanziShown={type === "audioToMeaning"} />
+          </AnswerPanel>
+        )
+      }
+    >
+      <QuestionPrompt
+        type={type}
+        phrase={phrase}
+        onDeclineListening={
+          answerId ? undefined : () => updateSession({ isListeningDeclined: true })
+        }
+      />
+      {findPhrases(library, question.optionIds).map((option) => {
+        const label = areOptionsCantonese ? option.hanzi : option.translations[language];
+        return (
+          <AnswerOption
+            key={option.id}
+            label={label}
+            state={getAnswerState(option.id, phrase.id, answerId)}
+            onPress={() => updateSession({ answerIds: [...answerIds, option.id] })}
+          >
+            {areOptionsCantonese ? (
+              <CantoneseText size={21}>{label}</CantoneseText>
+            ) : (
+              <AppText variant="button">{label}</AppText>
+            )}
+          </AnswerOption>
+        );
+      })}
+    </Screen>
+  );
+}
