@@ -57,8 +57,7 @@ BEGIN
 END
 $$;
 
--- Users share these rows. Deferred, the trigger locks them for the commit only, and never while
--- the database waits for the server's next statement.
+-- Users share the rows of score_counts. Deferred, the trigger locks them for the commit only.
 CREATE CONSTRAINT TRIGGER update_score_counts
 AFTER INSERT OR DELETE OR UPDATE OF display_name, total_xp, weekly_xp, week_start ON users
 DEFERRABLE INITIALLY DEFERRED

@@ -2,8 +2,7 @@ import { z } from "zod";
 
 export const LANGUAGES = ["en", "zh-Hant", "zh-Hans", "ja", "ko", "es", "pt"] as const;
 
-const MIN_TIMESTAMP = Date.UTC(1900, 0, 1);
-const MAX_TIMESTAMP = Date.UTC(3000, 0, 1);
+const STORABLE_TIMESTAMP = /^(19|2\d)\d\d-[\dT:-]+(\.\d{1,6})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 export const languageSchema = z.enum(LANGUAGES).meta({ id: "Language" });
 
@@ -11,14 +10,11 @@ export const dailyGoalSchema = z.int().refine((goal) => [20, 50, 100].includes(g
   error: "must be 20, 50 or 100",
 });
 
-/** Accepts any UTC offset and yields the same instant in UTC, with millisecond precision. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((value) => Date.parse(value) >= MIN_TIMESTAMP && Date.parse(value) < MAX_TIMESTAMP, {
-    error: "must be in the years 1900 to 2999",
-    abort: true,
-  })
-  .overwrite((value) => new Date(value).toISOString());
+  .refine((value) => STORABLE_TIMESTAMP.test(value), {
+    error: "must have a year from 1900 to 2999, at most 6 decimals and an offset below 15 hours",
+  });
 
 export const identifierSchema = z.string().regex(/^[\w.:-]{1,64}$/);
 
