@@ -29,7 +29,6 @@ const LABEL_COLORS = {
   secondary: COLORS.text,
   destructive: COLORS.accentText,
   plain: COLORS.secondaryText,
-  disabled: COLORS.secondaryText,
 };
 
 export function Button({
@@ -42,7 +41,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const appearance = isDisabled && variant !== "plain" ? "disabled" : variant;
-  const color = LABEL_COLORS[appearance];
+  const color = isDisabled ? COLORS.dimText : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -97,6 +96,7 @@ const styles = StyleSheet.create({
   secondary: { backgroundColor: COLORS.raised, borderWidth: 1, borderColor: COLORS.border },
   destructive: { ...createTintStyle(COLORS.accentText), borderWidth: 1 },
   plain: { minHeight: 48 },
+
   disabled: { backgroundColor: COLORS.phraseCard, borderWidth: 1, borderColor: COLORS.border },
   iconButton: {
     borderRadius: RADII.iconButton,

@@ -20,8 +20,8 @@ export function PitchLine({
   strokeWidth = 3.5,
 }: PitchLineProps): ReactElement {
   const [startPitch, endPitch] = TONE_PITCHES[tone];
-  const inset = strokeWidth / 2;
-  const toY = (pitch: number): number => inset + ((5 - pitch) / 4) * (height - strokeWidth);
+  const inset = strokeWidth / 2 + 1;
+  const toY = (pitch: number): number => inset + ((5 - pitch) / 4) * (height - 2 * inset);
   return (
     <Svg aria-hidden width={width} height={height}>
       {GUIDE_PITCHES.map((pitch) => (
@@ -35,8 +35,8 @@ export function PitchLine({
         />
       ))}
       <Line
-        x1={inset + 1}
-        x2={width - inset - 1}
+        x1={inset}
+        x2={width - inset}
         y1={toY(startPitch)}
         y2={toY(endPitch)}
         stroke={TONE_COLORS[tone]}

@@ -39,7 +39,11 @@ export function Screen({
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = hasTabBar || bottomPanel ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.screen}
+    >
       {backdrop}
       {gradientColor && (
         <LinearGradient

@@ -34,7 +34,7 @@ export const en = {
     reviewed: "reviewed",
   },
   welcome: {
-    tagline: "Speak Cantonese the way Hong Kong really does.",
+    tagline: "Speak Cantonese the way Hong\u00a0Kong really does.",
     language: "Your language",
     continueAsGuest: "Continue as guest",
     signIn: "Sign in / Create account",
@@ -44,7 +44,7 @@ export const en = {
     checkingTitle: "Looking for a Cantonese voice",
     checkingMessage: "Hou Lek speaks with the voices on your phone.",
     foundTitle: "Cantonese voice found",
-    foundMessage: "Listen to the sample. It should sound like this.",
+    foundMessage: "Listen to the sample. Does it match these sounds?",
     sampleMeaning: "Welcome to Hong Kong",
     volumeHint: "No sound? Turn up the volume and switch off silent mode.",
     confirm: "Sounds good",

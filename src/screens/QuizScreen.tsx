@@ -75,9 +75,8 @@ export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactEle
       <QuestionPrompt
         type={type}
         phrase={phrase}
-        onDeclineListening={
-          answerId ? undefined : () => updateSession({ isListeningDeclined: true })
-        }
+        isAnswered={answerId !== undefined}
+        onDeclineListening={() => updateSession({ isListeningDeclined: true })}
       />
       {findPhrases(library, question.optionIds).map((option) => {
         const label = areOptionsCantonese ? option.hanzi : option.translations[language];

@@ -24,7 +24,7 @@ export function BadgeCard({ achievement, count, unlockedAt }: AchievementStatus)
   return (
     <Card
       accessible
-      role="img"
+
       aria-label={`${name}, ${condition}, ${statusLabel}`}
       style={styles.card}
     >

@@ -32,7 +32,7 @@ function PodiumStep({ entry }: { entry: LeaderboardEntry | undefined }): ReactEl
   return (
     <View
       accessible
-      role="img"
+
       aria-label={translate("leaderboard.entryLabel", { rank, name: displayName, xp })}
       style={styles.step}
     >

@@ -19,7 +19,7 @@ export function RankRow({
   return (
     <Card
       accessible
-      role="img"
+
       aria-label={translate("leaderboard.entryLabel", { rank, name: displayName, xp })}
       isHighlighted={isCurrentUser}
       style={styles.row}

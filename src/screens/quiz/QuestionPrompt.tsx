@@ -15,8 +15,8 @@ import { useTranslator } from "../../hooks/useTranslator";
 interface QuestionPromptProps {
   type: QuestionType;
   phrase: Phrase;
-  /** Undefined once the question is answered. */
-  onDeclineListening?(): void;
+  isAnswered: boolean;
+  onDeclineListening(): void;
 }
 
 const MIN_HANZI_SIZE = 26;
@@ -26,6 +26,7 @@ const CARD_PADDING = 20;
 export function QuestionPrompt({
   type,
   phrase,
+  isAnswered,
   onDeclineListening,
 }: QuestionPromptProps): ReactElement {
   const { translate } = useTranslator();
@@ -46,14 +47,13 @@ export function QuestionPrompt({
       {type === "audioToMeaning" && (
         <>
           <PlayControls text={phrase.hanzi} />
-          {onDeclineListening && (
-            <Button
-              variant="plain"
-              label={translate("quiz.cannotListen")}
-              onPress={onDeclineListening}
-              style={styles.decline}
-            />
-          )}
+          <Button
+            isDisabled={isAnswered}
+            variant="plain"
+            label={translate("quiz.cannotListen")}
+            onPress={onDeclineListening}
+            style={styles.decline}
+          />
         </>
       )}
     </PromptCard>

@@ -1,13 +1,15 @@
 import { useFormik } from "formik";
 import type { ReactElement, ReactNode } from "react";
-import type { TextInputProps } from "react-native";
+import { useWindowDimensions, type TextInputProps } from "react-native";
 import { object, type StringSchema } from "yup";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import type { PictogramName } from "../../components/Icon";
 import { Screen } from "../../components/Screen";
 import { Introduction } from "../../components/StateMessage";
 import { TextField } from "../../components/TextField";
+import { COLORS } from "../../constants/colors";
 import { useRequest } from "../../hooks/useRequest";
 
 interface FieldFormScreenProps {
@@ -22,6 +24,9 @@ interface FieldFormScreenProps {
   children?: ReactNode;
 }
 
+/** On a shorter screen the full introduction would push the field under the keyboard. */
+const MIN_HEIGHT_FOR_INTRODUCTION = 800;
+
 /** A screen with one text field. It validates on submit and never rewrites the typed text. */
 export function FieldFormScreen({
   headerTitle,
@@ -34,6 +39,8 @@ export function FieldFormScreen({
   children,
 }: FieldFormScreenProps): ReactElement {
   const { isPending, errorMessage, sendRequest, clearError } = useRequest();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_INTRODUCTION;
   const form = useFormik({
     initialValues: { text: initialValue },
     validationSchema: object({ text: schema }),
@@ -53,7 +60,11 @@ export function FieldFormScreen({
       header={<Header title={headerTitle} />}
       footer={<Button label={submitLabel} isLoading={isPending} onPress={form.submitForm} />}
     >
-      <Introduction {...introduction} />
+      {isCompact ? (
+        <AppText color={COLORS.secondaryText}>{introduction.message}</AppText>
+      ) : (
+        <Introduction {...introduction} />
+      )}
       <TextField
         autoFocus
         {...field}
