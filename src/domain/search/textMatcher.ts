@@ -10,7 +10,9 @@ const QUESTION_FRAME = /^how (do you|do i|to) say (?=.)| in cantonese$/g;
 const KANJI_OR_KATAKANA = /[\u30a1-\u30fa\u4e00-\u9fff\uff66-\uff9d]/;
 const HIRAGANA = /[\u3041-\u309f]/g;
 /** A partial match is kept when it has at least this fraction of the best one's weight. */
-const MIN_RELATIVE_WEIGHT = 0.5;
+const MIN_RELATIVE_WEIGHT = 0.3;
+/** Multiplies the weight of a text that the query contains in full. */
+const CONTAINED_TEXT_FACTOR = 2;
 const MIN_COMPOUND_PART_LENGTH = 2;
 
 function expandTokens(tokens: string[]): string[] {
@@ -117,17 +119,23 @@ export function matchPartialTexts(index: TextIndex, query: string, scores: Score
     .filter((token) => !STOP_WORDS.has(token))
     .flatMap((token) => (isLatinToken(token) ? token : listBigrams(token)));
   const weights = new Map<number, number>();
-  let maxWeight = 0;
   for (const term of new Set(terms)) {
     const postings = findPostings(index, term, false);
     const documentIndexes = new Set(postings.flatMap((entry) => entry.documentIndexes));
     const termWeight = Math.log(1 + index.documents.length / documentIndexes.size);
     documentIndexes.forEach((documentIndex) => {
-      const weight = (weights.get(documentIndex) ?? 0) + termWeight;
-      weights.set(documentIndex, weight);
-      if (weight > maxWeight) maxWeight = weight;
+      weights.set(documentIndex, (weights.get(documentIndex) ?? 0) + termWeight);
     });
   }
+
+  const queryKey = tokenizeText(query).join("");
+  let maxWeight = 0;
+  weights.forEach((termWeights, documentIndex) => {
+    const isContained = queryKey.includes(index.documents[documentIndex].key);
+    const weight = isContained ? termWeights * CONTAINED_TEXT_FACTOR : termWeights;
+    weights.set(documentIndex, weight);
+    maxWeight = Math.max(maxWeight, weight);
+  });
   weights.forEach((weight, documentIndex) => {
     if (weight < maxWeight * MIN_RELATIVE_WEIGHT) return;
     recordScore(
