@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { MINUTE_MS } from "../src/lib/time.js";
-import { START_TIME, useTestServer } from "./helpers/testServer.js";
+import { START_TIME } from "./helpers/records.js";
+import { useTestServer } from "./helpers/testServer.js";
 
 const server = await useTestServer();
 const { api, requestCode, verifyCode } = server;

@@ -9,8 +9,9 @@ import {
   buildOneOfEach,
   buildReviewItem,
   EMPTY_LISTS,
+  START_TIME,
 } from "./helpers/records.js";
-import { START_TIME, useTestServer } from "./helpers/testServer.js";
+import { useTestServer } from "./helpers/testServer.js";
 
 const server = await useTestServer();
 const { signIn } = server;

@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+/** The time of the test server: a Wednesday. Its week begins on 2026-03-09. */
+export const START_TIME = "2026-03-11T12:00:00.000Z";
+
 const TIME = "2026-03-11T10:00:00.000Z";
 const AMOUNTS = { lesson: 10, quiz_correct: 2, perfect_quiz: 5, review: 1 };
 

@@ -6,9 +6,7 @@ import { startServer } from "../../src/lib/server.js";
 import type { Services } from "../../src/lib/services.js";
 import { createEmail, createUserClient } from "./client.js";
 import { createMigratedDatabase } from "./database.js";
-
-/** A Wednesday. Its week begins on 2026-03-09. */
-export const START_TIME = "2026-03-11T12:00:00.000Z";
+import { START_TIME } from "./records.js";
 
 const TABLES = `users, sign_in_codes, rate_limits, score_counts, draft_categories,
   published_categories, published_phrases, content_versions`;
