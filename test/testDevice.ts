@@ -109,6 +109,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
       return store;
     },
 
+    /** With real timers, a signed-in store that is not stopped keeps the process alive. */
     stopStore() {
       runningStore?.dispatch(stopApp());
     },

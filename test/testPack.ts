@@ -26,12 +26,10 @@ function createPack(version: number, categories: ContentPack["categories"], phra
 /** Version 3, with the first four lessons of greetings and numbers. */
 export const SMALL_PACK: ContentPack = createPack(
   3,
-  BUNDLED_PACK.categories
-    .slice(0, 2)
-    .map((category) => ({
-      ...category,
-      lessonTitles: category.lessonTitles.slice(0, LESSON_COUNT),
-    })),
+  BUNDLED_PACK.categories.slice(0, 2).map((category) => ({
+    ...category,
+    lessonTitles: category.lessonTitles.slice(0, LESSON_COUNT),
+  })),
   BUNDLED_PACK.phrases
     .filter(({ categoryId }) => ["greetings", "numbers"].includes(categoryId))
     .filter(({ lessonIndex }) => lessonIndex < LESSON_COUNT)

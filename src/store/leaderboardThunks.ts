@@ -18,8 +18,10 @@ export function refreshLeaderboard(period: LeaderboardPeriod): AppThunk {
     updateState({ status: "loading" });
     // The cache is a convenience: a failure to read or write it must not hide a fresh list.
     if (!getState().leaderboard[period].snapshot) {
-      const cachedJson = await keyValueStorage.getItem(cacheKey).catch(() => null);
-      if (cachedJson) updateState({ snapshot: JSON.parse(cachedJson) });
+      await keyValueStorage
+        .getItem(cacheKey)
+        .then((cachedJson) => updateState({ snapshot: JSON.parse(cachedJson ?? "null") }))
+        .catch(() => undefined);
     }
     await dispatch(syncNow());
     try {

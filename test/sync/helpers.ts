@@ -24,7 +24,7 @@ export const BACKENDS = [
   { name: "the real server", startBackend: () => startTestServer(SMALL_PACK) },
 ];
 
-/** The app's timers fire only when a test advances them. */
+/** The app's timers fire only when a test advances them. Call it before other `beforeEach` hooks. */
 export function useManualTimers() {
   beforeEach(
     () =>
