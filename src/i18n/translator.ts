@@ -2,9 +2,23 @@ import { I18n } from "i18n-js";
 import { LANGUAGES, type Language, type LocalizedText } from "../domain/content";
 import type { LocalDate } from "../domain/dates";
 import { en } from "./en";
+import { es } from "./es";
+import { ja } from "./ja";
+import { ko } from "./ko";
 import type { MessageKey, Messages } from "./messages";
+import { pt } from "./pt";
+import { zhHans } from "./zhHans";
+import { zhHant } from "./zhHant";
 
-export const MESSAGES = { en } as Record<Language, Messages>;
+export const MESSAGES: Record<Language, Messages> = {
+  en,
+  "zh-Hant": zhHant,
+  "zh-Hans": zhHans,
+  ja,
+  ko,
+  es,
+  pt,
+};
 
 const LANGUAGE_NAMES: LocalizedText = {
   en: "English",
