@@ -1,4 +1,6 @@
 import type { Language, Phrase } from "./content";
+import { buildNoteIndex, matchNotes } from "./search/noteIndex";
+import type { NoteIndex } from "./search/noteIndex";
 import { buildReadingIndex } from "./search/readingIndex";
 import type { ReadingIndex } from "./search/readingIndex";
 import { matchPartialReadings, matchReadings } from "./search/readingMatcher";
@@ -18,9 +20,10 @@ export interface SearchIndex {
   phrases: Phrase[];
   readings: ReadingIndex;
   texts: TextIndex;
+  notes: NoteIndex;
 }
 
-/** Indexes the characters, the reading, and the translations in English and in `language`. */
+/** Indexes the characters, the reading, the English translation, and the texts in `language`. */
 export function buildSearchIndex(phrases: Phrase[], language: Language): SearchIndex {
   const sortedPhrases = [...phrases].sort(
     (a, b) => Number(!a.isEssential) - Number(!b.isEssential) || a.hanzi.length - b.hanzi.length,
@@ -30,6 +33,7 @@ export function buildSearchIndex(phrases: Phrase[], language: Language): SearchI
     phrases: sortedPhrases,
     readings: buildReadingIndex(sortedPhrases),
     texts: buildTextIndex(sortedPhrases, language),
+    notes: buildNoteIndex(sortedPhrases, language),
   };
 }
 
@@ -62,6 +66,7 @@ export function searchPhrases(index: SearchIndex, query: string): Phrase[] {
   if (lattice) matchReadings(index.readings, lattice, scores);
   matchTexts(index.texts, tokens, scores);
   if (scores.size === 0) {
+    matchNotes(index.notes, tokens, scores);
     if (lattice) matchPartialReadings(index.readings, lattice, scores);
     matchPartialTexts(index.texts, text, scores);
   }

@@ -22,6 +22,9 @@ export const PENALTY = {
   infix: 60,
 };
 
+/** Ranks before every partial match, because a note holds the whole query. */
+export const NOTE_SCORE = 500;
+
 /** Returns the larger penalty, plus 1 when both apply: "dor jeh" ranks close to "dor ze". */
 export function combinePenalties(first: number, second: number): number {
   if (first === 0 || second === 0) return first + second;

@@ -51,7 +51,7 @@ const SYNONYM_GROUPS = [
   "mum mom mother, dad father, grandma grandmother, grandpa grandfather, ill sick, hello hi hey",
   "bye goodbye, ok okay, yes yeah, please pls plz, photo picture, bike bicycle, tv television",
   "delicious tasty yummy, child children kid kids, person people, man men, woman women",
-  "tooth teeth, foot feet",
+  "tooth teeth, foot feet, consulate embassy",
   // Regional Spanish and Portuguese
   "bano aseo lavabo, celular movil telemovel, autobus bus, coche carro auto, jugo zumo",
   "ascensor elevador, boleto billete, computadora ordenador, banheiro toalete, onibus autocarro",
