@@ -62,7 +62,7 @@ export const en = {
       step2: "Tap **Accessibility**, then **Spoken Content** or **Read & Speak**.",
       step3: "Tap **Voices**, then **Chinese**, then **Cantonese (Hong Kong)**.",
       step4: "Download **Sinji**, then come back.",
-      tip: "Can't find it? Search for “Voices” at the top of Settings.",
+      tip: "Can't find it? Search Settings for “Voices”.",
     },
     android: {
       step1: "Tap **Open settings** below to reach **Text-to-speech output**.",
@@ -151,7 +151,8 @@ export const en = {
     caughtUp: "All caught up",
     nextDue: "Next review: %{date}",
     reviewMore: "Review %{count} more",
-    xpCapReached: "Reviews earn up to %{count} XP a day. They still count towards your badges.",
+    xpCapReached:
+      "Reviews earn up to %{count} XP a day. Extra ones still count towards your badges.",
   },
   achievements: {
     title: "Achievements",
@@ -295,7 +296,7 @@ export const en = {
       "2": "Rising high",
       "3": "Mid, level",
       "4": "Low, falling",
-      "5": "Rising low",
+      "5": "Low, rising",
       "6": "Low, level",
     },
     toneMeaning: {
@@ -308,14 +309,14 @@ export const en = {
     },
     letters: {
       j: "Like the **y** in “yes”, never the j in “jam”.",
-      z: "Like the **ds** in “kids”, with no puff of air. It doesn't buzz.",
-      c: "Like the **ts** in “cats”, with a puff of air. Never a k.",
+      z: "Like the **ts** in “cats”, with no puff of air. Never the z in “zoo”.",
+      c: "Like the **ts** in “it's hot”, with a puff of air. Never a k.",
       eo: "One short vowel, like the **a** in “about” with rounded lips.",
       oe: "One long vowel, like the **ur** in “fur” with rounded lips and no r.",
       yu: "One vowel: say **ee** and round your lips, as in French “tu”.",
       aa: "**aa** is long, as in “father”. A single **a** is short, as in “cut”. The length changes the word.",
       ng: "The **ng** in “sing”, but it can start a word or be the whole word.",
-      ptk: "Close your mouth for the final **p**, **t** or **k** and stop there, with no puff of air.",
+      ptk: "Shape your mouth for the final **p**, **t** or **k** and stop there, with no puff of air.",
     },
     examples: {
       have: "to have",
@@ -379,7 +380,7 @@ export const en = {
     guestMessage: "Sign in to see how you rank among learners worldwide. Your XP comes with you.",
     offlineTitle: "Connect to see rankings",
     offlineMessage: "Lessons and reviews work offline. Your XP is added when you are back online.",
-    emptyTitle: "First place is free",
+    emptyTitle: "First place is open",
     emptyMessage: "Nobody has earned XP yet. One lesson puts you on top.",
     chooseName: "Choose a name to appear here",
   },
@@ -528,11 +529,11 @@ export const en = {
     title: "Privacy",
     device: {
       heading: "On this phone",
-      body: "Your lessons, reviews, XP, bookmarks, settings and recent searches are stored on this phone and in its backups. As a guest, none of it is sent to us; the app only asks our server for new phrases.",
+      body: "Your lessons, reviews, XP, bookmarks, settings and recent searches are stored on this phone and in its backups. While you are a guest, none of it is sent to us; the app only asks our server for new phrases.",
     },
     server: {
       heading: "With an account",
-      body: "Our server stores your e-mail address, display name, language, daily goal, speech rate, learning progress and bookmarks, so that your devices stay in step. It briefly keeps a scrambled form of your IP address to limit sign-in attempts.",
+      body: "Our server stores your e-mail address, display name, language, daily goal, speech rate, learning progress and bookmarks, so that your devices stay in step. To limit sign-in attempts, it keeps scrambled forms of your e-mail and IP addresses for up to about a day, even if you delete the account.",
     },
     others: {
       heading: "What others see",
@@ -544,7 +545,7 @@ export const en = {
     },
     deletion: {
       heading: "Deleting your data",
-      body: "Profile › Delete account erases your account and its progress from our server at once. To erase guest progress, uninstall the app.",
+      body: "Profile › Delete account erases your account and its progress from our server at once. To erase guest progress, uninstall the app. Your phone's backups may still hold a copy.",
     },
   },
   credits: {

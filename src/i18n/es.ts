@@ -45,7 +45,7 @@ export const es: Messages = {
     title: "Prueba de voz",
     checkingTitle: "Buscando una voz en cantonés",
     checkingMessage: "Hou Lek habla con las voces de tu teléfono.",
-    foundTitle: "Hay una voz en cantonés",
+    foundTitle: "Voz en cantonés encontrada",
     foundMessage: "Escucha la muestra. ¿Coincide con estos sonidos?",
     sampleMeaning: "Te damos la bienvenida a Hong Kong",
     volumeHint: "¿No se oye? Sube el volumen y desactiva el modo silencio.",
@@ -128,7 +128,7 @@ export const es: Messages = {
     },
     cannotListen: "Ahora no puedo escuchar",
     correct: "Correcto",
-    incorrect: "No es esa",
+    incorrect: "No exactamente",
     correctOption: "%{option}, respuesta correcta",
     incorrectOption: "%{option}, respuesta incorrecta",
   },
@@ -154,7 +154,7 @@ export const es: Messages = {
     grade: { again: "Otra vez", hard: "Difícil", good: "Bien", easy: "Fácil" },
     undo: "Deshacer la última valoración",
     caughtUp: "Todo al día",
-    nextDue: "Próximo repaso: %{date}",
+    nextDue: "Próximo repaso · %{date}",
     reviewMore: "Repasar %{count} más",
     xpCapReached:
       "Los repasos dan hasta %{count} XP al día. Después siguen contando para tus insignias.",
@@ -163,7 +163,7 @@ export const es: Messages = {
     title: "Logros",
     unlockedCount: "Desbloqueados: %{count} de %{total}",
     badgeUnlocked: "Insignia desbloqueada",
-    unlockedOn: "Desbloqueada: %{date}",
+    unlockedOn: "Desbloqueada · %{date}",
     locked: "Bloqueada",
     condition: {
       lessons_completed: { one: "Completa %{count} lección", other: "Completa %{count} lecciones" },
@@ -209,7 +209,7 @@ export const es: Messages = {
     "neon-lights": "Luces de neón",
     "temple-street": "Temple Street",
     "golden-bauhinia": "Bauhinia dorada",
-    "harbour-fireworks": "Fuegos en la bahía",
+    "harbour-fireworks": "Fuegos artificiales",
     "tai-pan": "Taipán",
     "fish-ball": "Bolitas de pescado",
     "dim-sum": "Dim sum",
@@ -226,7 +226,7 @@ export const es: Messages = {
   },
   search: {
     title: "Buscar",
-    placeholder: "Carácter, sonido o sentido",
+    placeholder: "Carácter, sonido, traducción",
     clear: "Borrar búsqueda",
     recent: "Búsquedas recientes",
     clearRecent: "Borrar búsquedas recientes",
@@ -268,7 +268,7 @@ export const es: Messages = {
   },
   listening: {
     title: "Modo escucha",
-    start: "Escuchar %{title}",
+    start: "Escuchar “%{title}”",
     status: {
       speaking: "Escucha",
       waiting: "Tu turno: dilo en voz alta",
@@ -298,10 +298,10 @@ export const es: Messages = {
     toneNumber: "Tono %{number}",
     toneShape: {
       "1": "Alto, plano",
-      "2": "Alto, sube",
+      "2": "Sube mucho",
       "3": "Medio, plano",
       "4": "Bajo, cae",
-      "5": "Bajo, sube",
+      "5": "Sube un poco",
       "6": "Bajo, plano",
     },
     toneMeaning: {
@@ -389,7 +389,7 @@ export const es: Messages = {
     offlineMessage:
       "Las lecciones y los repasos funcionan sin conexión. Tus XP se sumarán cuando vuelvas a conectarte.",
     emptyTitle: "El primer puesto está libre",
-    emptyMessage: "Nadie ha ganado XP todavía. Con una lección, es tuyo.",
+    emptyMessage: "Nadie ha ganado XP todavía. Con una lección te pones a la cabeza.",
     chooseName: "Elige un nombre para aparecer aquí",
   },
   profile: {
@@ -409,7 +409,7 @@ export const es: Messages = {
       "100": "Intensa: unos veinte minutos al día",
     },
     speechRate: "Velocidad de la voz",
-    voiceReady: "Lista",
+    voiceReady: "Disponible",
     voiceMissing: "Sin voz",
     romanization: "Romanización",
     romanizationName: { jyutping: "Jyutping", yale: "Yale", hidden: "Oculta" },
@@ -469,7 +469,7 @@ export const es: Messages = {
   },
   merge: {
     title: "Tienes progreso en dos lugares",
-    message: "Combínalos y conservarás todo lo de ambos.",
+    message: "Combina ambos y no perderás nada.",
     thisPhone: "Este teléfono",
     account: "Tu cuenta",
     merge: "Combinar ambos",
@@ -542,7 +542,7 @@ export const es: Messages = {
     },
     server: {
       heading: "Con una cuenta",
-      body: "Nuestro servidor guarda tu correo electrónico, nombre público, idioma, meta diaria, velocidad de la voz, progreso y marcadores para mantener tus dispositivos sincronizados. También conserva por poco tiempo una versión codificada de tu dirección IP para limitar los intentos de inicio de sesión.",
+      body: "Nuestro servidor guarda tu correo electrónico, nombre público, idioma, meta diaria, velocidad de la voz, progreso y marcadores para mantener tus dispositivos sincronizados. Para limitar los intentos de inicio de sesión, conserva una versión codificada de tu correo y de tu dirección IP durante cerca de un día como máximo, aunque elimines la cuenta.",
     },
     others: {
       heading: "Lo que ven los demás",
@@ -554,7 +554,7 @@ export const es: Messages = {
     },
     deletion: {
       heading: "Cómo borrar tus datos",
-      body: "Perfil › Eliminar cuenta borra de inmediato tu cuenta y su progreso de nuestro servidor. Para borrar el progreso de invitado, desinstala la app.",
+      body: "Perfil › Eliminar cuenta borra de inmediato tu cuenta y su progreso de nuestro servidor. Para borrar el progreso de invitado, desinstala la app. Puede que siga en las copias de seguridad del teléfono.",
     },
   },
   credits: {

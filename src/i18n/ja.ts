@@ -100,13 +100,13 @@ export const ja: Messages = {
   },
   categories: {
     tileLabel: "%{name}、%{percent}学習済み",
-    learnedCount: "%{total}フレーズ中%{count}件を学習済み",
+    learnedCount: "%{count} / %{total}フレーズ学習済み",
     allCategories: "すべてのカテゴリ",
     browse: "すべてのフレーズを見る",
     status: {
       locked: "ロック中",
       available: "開始できます",
-      completed: "完了、最高スコアは%{total}問中%{score}問",
+      completed: "完了、最高スコアは%{total}問中%{score}問正解",
     },
   },
   phrase: {
@@ -123,7 +123,7 @@ export const ja: Messages = {
     prompt: {
       charactersToMeaning: "どういう意味ですか？",
       meaningToCharacters: "広東語で何と言いますか？",
-      audioToMeaning: "何と聞こえましたか？",
+      audioToMeaning: "この音声はどういう意味ですか？",
       jyutpingToCharacters: "漢字でどう書きますか？",
     },
     cannotListen: "今は聞けない",
@@ -157,7 +157,7 @@ export const ja: Messages = {
     nextDue: "次の復習：%{date}",
     reviewMore: "さらに%{count}件復習",
     xpCapReached:
-      "復習で獲得できるのは1日%{count} XPまでです。超えた分もバッジの回数には数えられます。",
+      "復習で獲得できるのは1日%{count} XPまでです。上限後の復習もバッジの獲得条件にカウントされます。",
   },
   achievements: {
     title: "実績",
@@ -166,7 +166,7 @@ export const ja: Messages = {
     unlockedOn: "獲得日：%{date}",
     locked: "未獲得",
     condition: {
-      lessons_completed: { other: "レッスンを%{count}件完了" },
+      lessons_completed: { other: "%{count}レッスン完了" },
       streak: "%{count}日連続で目標達成",
       xp_total: "%{count} XPを獲得",
       reviews_done: "%{count}回復習",
@@ -175,7 +175,7 @@ export const ja: Messages = {
     earned: {
       lessons_completed: {
         one: "初めてのレッスンを完了しました。",
-        other: "レッスンを%{count}件完了しました。",
+        other: "%{count}レッスンを完了しました。",
       },
       streak: "%{count}日連続で目標を達成しました。",
       xp_total: "%{count} XPを獲得しました。",
@@ -203,14 +203,14 @@ export const ja: Messages = {
     "lion-rock": "ライオンロック",
     "noonday-gun": "ヌーンデイガン",
     "fire-dragon": "ファイヤードラゴン",
-    "lai-see": "ライシー",
+    "lai-see": "お年玉（利是）",
     "egg-tart": "エッグタルト",
     "add-oil": "加油（ガーヤウ）",
     "neon-lights": "ネオン看板",
     "temple-street": "男人街",
     "golden-bauhinia": "金のバウヒニア",
     "harbour-fireworks": "ハーバーの花火",
-    "tai-pan": "タイパン",
+    "tai-pan": "大班（タイパン）",
     "fish-ball": "カレー魚団子",
     "dim-sum": "点心",
     "wonton-noodles": "ワンタン麺",
@@ -251,7 +251,7 @@ export const ja: Messages = {
     lapses: "忘れた回数",
     reset: "このフレーズの進捗をリセット",
     resetTitle: "このフレーズをリセットしますか？",
-    resetMessage: "新規のフレーズに戻り、今日の復習に入ります。XPは減りません。",
+    resetMessage: "「新規」の状態に戻り、今日の復習に入ります。XPは減りません。",
     resetConfirm: "リセット",
   },
   phrasebook: {
@@ -326,24 +326,24 @@ export const ja: Messages = {
     },
     examples: {
       have: "ある、持つ",
-      one: "いち",
+      one: "数字の1",
       early: "早い",
       wine: "お酒",
       tea: "お茶",
-      grass: "くさ",
-      water: "みず",
+      grass: "草",
+      water: "水",
       exit: "出る",
       fragrant: "香りがよい",
       foot: "足",
       book: "本",
-      moon: "つき",
-      mountain: "やま",
+      moon: "月",
+      mountain: "山",
       new: "新しい",
       me: "私",
-      five: "ご",
-      ten: "じゅう",
-      eight: "はち",
-      six: "ろく",
+      five: "数字の5",
+      ten: "数字の10",
+      eight: "数字の8",
+      six: "数字の6",
     },
   },
   earTraining: {
@@ -384,7 +384,7 @@ export const ja: Messages = {
     cachedAt: "更新できません。%{time}時点の順位です。",
     guestTitle: "ランキングに参加",
     guestMessage: "ログインすると、世界の学習者の中での順位がわかります。XPは引き継がれます。",
-    offlineTitle: "ランキングには接続が必要です",
+    offlineTitle: "ランキングを見るには接続が必要です",
     offlineMessage: "レッスンと復習はオフラインでも使えます。XPは再接続時に加算されます。",
     emptyTitle: "今なら1位になれます",
     emptyMessage: "まだ誰もXPを獲得していません。レッスン1つでトップに立てます。",
@@ -529,7 +529,7 @@ export const ja: Messages = {
     },
     server: {
       heading: "アカウントを使う場合",
-      body: "端末間で同期するため、メールアドレス、表示名、言語、1日の目標、読み上げ速度、学習の進捗、ブックマークをサーバーに保存します。また、ログインの試行回数を制限するため、ハッシュ化したIPアドレスを短期間保持します。",
+      body: "端末間で同期するため、メールアドレス、表示名、言語、1日の目標、読み上げ速度、学習の進捗、ブックマークをサーバーに保存します。また、ログインの試行回数を制限するため、ハッシュ化したメールアドレスとIPアドレスを、アカウントの削除後も含めて最長で約1日保持します。",
     },
     others: {
       heading: "ほかの人に見える情報",
@@ -541,7 +541,7 @@ export const ja: Messages = {
     },
     deletion: {
       heading: "データの削除",
-      body: "「マイページ › アカウントを削除」で、アカウントと進捗がサーバーから直ちに削除されます。ゲストの進捗を削除するには、アプリをアンインストールしてください。",
+      body: "「マイページ › アカウントを削除」で、アカウントと進捗がサーバーから直ちに削除されます。ゲストの進捗を削除するには、アプリをアンインストールしてください。端末のバックアップにはコピーが残る場合があります。",
     },
   },
   credits: {

@@ -90,7 +90,7 @@ export const ko: Messages = {
     continueLesson: "레슨 이어 하기",
     allLessonsDone: "모든 레슨을 마쳤어요. 꾸준히 복습하면 오래 기억할 수 있어요.",
     soundsOfferTitle: "성조가 처음인가요?",
-    soundsOfferMessage: "2분이면 여섯 성조를 다 들어요.",
+    soundsOfferMessage: "2분이면 여섯 성조를 다 들어 볼 수 있어요.",
   },
   categories: {
     tileLabel: "%{name}, %{percent} 학습",
@@ -108,7 +108,7 @@ export const ko: Messages = {
     playSlowly: "느리게 재생",
     muted: "광둥어 음성이 없어요. 음성 확인 열기",
     slang: "속어",
-    showJyutping: "월병 표기 보기",
+    showJyutping: "월어 병음 보기",
     addBookmark: "북마크 추가",
     removeBookmark: "북마크 해제",
   },
@@ -230,7 +230,7 @@ export const ko: Messages = {
     title: "표현",
     show: "전체 화면으로 보기",
     characterHint: "한자를 누르면 발음을 듣고 그 한자가 쓰인 다른 표현도 볼 수 있어요.",
-    otherPhrases: "%{character} 자가 들어간 표현",
+    otherPhrases: "‘%{character}’ 자가 들어간 표현",
     noOtherPhrases: "이 한자가 쓰인 다른 표현은 없어요.",
     reviewStatus: "복습 상태",
     notInReview: "아직 복습 목록에 없어요. 해당 레슨을 마치면 추가돼요.",
@@ -284,7 +284,7 @@ export const ko: Messages = {
     lettersTab: "헷갈리는 철자",
     tonesIntro: "음절은 하나, 뜻은 여섯 가지예요. 하나씩 누르고 선의 높낮이를 따라 말해 보세요.",
     lettersIntro:
-      "광둥어 로마자인 월병(Jyutping)은 대부분 보이는 대로 읽지만, 아래 철자는 달라요. 예시를 눌러 들어 보세요.",
+      "광둥어 로마자인 월어 병음(Jyutping)은 대부분 보이는 대로 읽지만, 아래 철자는 달라요. 예시를 눌러 들어 보세요.",
     trainEar: "성조 훈련하기",
     toneNumber: "%{number}성",
     toneShape: {
@@ -296,12 +296,12 @@ export const ko: Messages = {
       "6": "낮고 평평함",
     },
     toneMeaning: {
-      "1": "시",
+      "1": "시(문학)",
       "2": "역사",
       "3": "시도하다",
       "4": "시간",
       "5": "시장",
-      "6": "일",
+      "6": "일, 사건",
     },
     letters: {
       j: "**야, 여, 요**의 첫소리예요. jaa는 ‘자’가 아니라 ‘야’로 읽어요.",
@@ -317,9 +317,9 @@ export const ko: Messages = {
     examples: {
       have: "있다",
       one: "하나",
-      early: "이르다",
+      early: "(때가) 이르다",
       wine: "술",
-      tea: "차",
+      tea: "차(음료)",
       grass: "풀",
       water: "물",
       exit: "나가다",
@@ -357,13 +357,14 @@ export const ko: Messages = {
   progress: {
     title: "진도",
     calendar: "최근 %{count}주",
-    calendarSummary: "목표를 달성한 날: %{metCount}일. XP를 일부 얻은 날: %{partialCount}일.",
+    calendarSummary:
+      "목표를 달성한 날: %{metCount}일. XP는 얻었지만 목표에 못 미친 날: %{partialCount}일.",
     goalMet: "목표 달성",
-    someXp: "XP 일부",
+    someXp: "XP 있음",
     noXp: "XP 없음",
     stages: "단계별 표현",
     stage: { new: "새 표현", learning: "학습 중", known: "암기 완료" },
-    stageHint: "복습 간격이 %{count}일 이상이면 암기 완료로 봐요.",
+    stageHint: "복습 간격이 %{count}일 이상이면 ‘암기 완료’가 돼요.",
     forecast: "앞으로 %{count}일간의 복습",
   },
   leaderboard: {
@@ -400,7 +401,7 @@ export const ko: Messages = {
     voiceReady: "사용 가능",
     voiceMissing: "음성 없음",
     romanization: "로마자 표기",
-    romanizationName: { jyutping: "월병", yale: "예일", hidden: "숨기기" },
+    romanizationName: { jyutping: "월어 병음", yale: "예일식", hidden: "숨기기" },
     hiddenDescription: "누르기 전에는 한자만 보여요",
     reviewDirection: "복습 방식",
     directionName: { read: "읽기", listen: "듣기", speak: "말하기" },
@@ -417,7 +418,7 @@ export const ko: Messages = {
     deleteAccount: {
       label: "계정 삭제",
       title: "계정을 삭제할까요?",
-      message: "XP, 복습 기록, 배지, 랭킹 순위가 모든 기기에서 삭제돼요. 되돌릴 수 없어요.",
+      message: "XP, 복습 기록, 배지, 순위가 모든 기기에서 삭제돼요. 되돌릴 수 없어요.",
       confirm: "영구 삭제",
     },
   },
@@ -517,7 +518,7 @@ export const ko: Messages = {
     },
     server: {
       heading: "계정을 사용할 때",
-      body: "기기 간 동기화를 위해 이메일 주소, 닉네임, 언어, 하루 목표, 말하기 속도, 학습 진도, 북마크를 서버에 저장해요. 로그인 시도 횟수를 제한하기 위해 해시 처리한 IP 주소도 잠시 보관해요.",
+      body: "기기 간 동기화를 위해 이메일 주소, 닉네임, 언어, 하루 목표, 말하기 속도, 학습 진도, 북마크를 서버에 저장해요. 로그인 시도 횟수를 제한하기 위해 해시 처리한 이메일 주소와 IP 주소는 계정을 삭제해도 최대 하루 정도 보관해요.",
     },
     others: {
       heading: "다른 사람에게 보이는 정보",
@@ -529,7 +530,7 @@ export const ko: Messages = {
     },
     deletion: {
       heading: "데이터 삭제",
-      body: "‘프로필 › 계정 삭제’에서 계정과 진도를 서버에서 바로 삭제할 수 있어요. 게스트 진도를 지우려면 앱을 삭제해 주세요.",
+      body: "‘프로필 › 계정 삭제’에서 계정과 진도를 서버에서 바로 삭제할 수 있어요. 게스트 진도를 지우려면 앱을 삭제해 주세요. 휴대폰 백업에는 사본이 남아 있을 수 있어요.",
     },
   },
   credits: {
@@ -548,7 +549,7 @@ export const ko: Messages = {
     },
     data: {
       heading: "언어 데이터",
-      body: "월병(Jyutping)은 홍콩언어학학회의 로마자 표기법이에요. 발음은 CanCLID의 to-jyutping으로 확인했어요. 검색에는 OpenCC의 이체자 데이터(Apache License 2.0)를 사용해요. 표현을 고를 때는 K. K. Luke와 May L. Y. Wong의 Hong Kong Cantonese Corpus(CC BY 4.0) 단어 빈도를 참고했어요.",
+      body: "월어 병음(Jyutping)은 홍콩언어학학회의 로마자 표기법이에요. 발음은 CanCLID의 to-jyutping으로 확인했어요. 검색에는 OpenCC의 이체자 데이터(Apache License 2.0)를 사용해요. 표현을 고를 때는 K. K. Luke와 May L. Y. Wong의 Hong Kong Cantonese Corpus(CC BY 4.0) 단어 빈도를 참고했어요.",
     },
   },
 };

@@ -89,7 +89,7 @@ export const pt: Messages = {
     },
     startReview: "Revisar",
     dueCount: { one: "%{count} pendente", other: "%{count} pendentes" },
-    noReviewsYet: "Conclua uma lição e revise as frases dela aqui.",
+    noReviewsYet: "Conclua uma lição para revisar as frases aqui.",
     continueLesson: "Continuar lição",
     allLessonsDone: "Você concluiu todas as lições. Continue revisando para fixar.",
     soundsOfferTitle: "Ainda não conhece os tons?",
@@ -147,11 +147,11 @@ export const pt: Messages = {
       speak: "Diga em cantonês.",
     },
     reveal: "Ver resposta",
-    gradePrompt: "Como foi lembrar?",
+    gradePrompt: "Foi fácil lembrar?",
     grade: { again: "De novo", hard: "Difícil", good: "Bom", easy: "Fácil" },
     undo: "Desfazer a última avaliação",
     caughtUp: "Tudo em dia",
-    nextDue: "Próxima revisão: %{date}",
+    nextDue: "Próxima revisão · %{date}",
     reviewMore: "Revisar mais %{count}",
     xpCapReached:
       "As revisões rendem até %{count} XP por dia. Depois disso, continuam contando para suas medalhas.",
@@ -160,7 +160,7 @@ export const pt: Messages = {
     title: "Conquistas",
     unlockedCount: "Desbloqueadas: %{count} de %{total}",
     badgeUnlocked: "Medalha desbloqueada",
-    unlockedOn: "Desbloqueada: %{date}",
+    unlockedOn: "Desbloqueada · %{date}",
     locked: "Bloqueada",
     condition: {
       lessons_completed: { one: "Conclua %{count} lição", other: "Conclua %{count} lições" },
@@ -223,7 +223,7 @@ export const pt: Messages = {
   },
   search: {
     title: "Buscar",
-    placeholder: "Caractere, som ou sentido",
+    placeholder: "Caractere, som ou tradução",
     clear: "Limpar busca",
     recent: "Buscas recentes",
     clearRecent: "Limpar buscas recentes",
@@ -239,12 +239,12 @@ export const pt: Messages = {
     otherPhrases: "Frases com %{character}",
     noOtherPhrases: "Nenhuma outra frase usa este caractere.",
     reviewStatus: "Status da revisão",
-    notInReview: "Ainda não está nas revisões. Conclua a lição dela para adicioná-la.",
+    notInReview: "Esta frase entra nas revisões quando você concluir a lição.",
     nextDue: "Próxima revisão",
     dueNow: "Agora",
     interval: "Intervalo",
     notGraded: "Ainda sem avaliação",
-    lapses: "Vezes que esqueceu",
+    lapses: "Esquecimentos",
     reset: "Zerar o progresso desta frase",
     resetTitle: "Zerar esta frase?",
     resetMessage: "Ela volta a ser nova e entra na revisão de hoje. Seu XP não muda.",
@@ -265,7 +265,7 @@ export const pt: Messages = {
   },
   listening: {
     title: "Modo de escuta",
-    start: "Ouvir %{title}",
+    start: "Ouvir “%{title}”",
     status: {
       speaking: "Ouça",
       waiting: "Sua vez: diga em voz alta",
@@ -295,10 +295,10 @@ export const pt: Messages = {
     toneNumber: "Tom %{number}",
     toneShape: {
       "1": "Alto, plano",
-      "2": "Alto, sobe",
+      "2": "Sobe muito",
       "3": "Médio, plano",
       "4": "Baixo, desce",
-      "5": "Baixo, sobe",
+      "5": "Sobe um pouco",
       "6": "Baixo, plano",
     },
     toneMeaning: {
@@ -324,9 +324,9 @@ export const pt: Messages = {
       have: "ter",
       one: "um",
       early: "cedo",
-      wine: "vinho, bebida",
+      wine: "bebida alcoólica",
       tea: "chá",
-      grass: "grama",
+      grass: "grama, capim",
       water: "água",
       exit: "sair",
       fragrant: "cheiroso",
@@ -384,7 +384,7 @@ export const pt: Messages = {
     offlineTitle: "Conecte-se para ver o ranking",
     offlineMessage:
       "Lições e revisões funcionam offline. Seu XP será somado quando a conexão voltar.",
-    emptyTitle: "O primeiro lugar está livre",
+    emptyTitle: "O primeiro lugar está vago",
     emptyMessage: "Ninguém ganhou XP ainda. Uma lição já coloca você no topo.",
     chooseName: "Escolha um nome para aparecer aqui",
   },
@@ -537,15 +537,15 @@ export const pt: Messages = {
     title: "Privacidade",
     device: {
       heading: "Neste celular",
-      body: "Suas lições, revisões, XP, favoritos, configurações e buscas recentes ficam neste celular e nos backups dele. Como visitante, nada disso é enviado para nós: o app só pede frases novas ao nosso servidor.",
+      body: "Suas lições, revisões, XP, favoritos, configurações e buscas recentes ficam neste celular e nos backups dele. Enquanto você for visitante, nada disso é enviado para nós: o app só pede frases novas ao nosso servidor.",
     },
     server: {
       heading: "Com uma conta",
-      body: "Nosso servidor guarda seu endereço de e-mail, nome público, idioma, meta diária, velocidade da fala, progresso e favoritos para manter seus aparelhos sincronizados. Ele também guarda por pouco tempo uma versão embaralhada do seu endereço IP para limitar as tentativas de entrar na conta.",
+      body: "Nosso servidor guarda seu endereço de e-mail, nome público, idioma, meta diária, velocidade da fala, progresso e favoritos para manter seus aparelhos sincronizados. Para limitar as tentativas de login, ele guarda uma versão codificada do seu e-mail e do seu endereço IP por até cerca de um dia, mesmo que você exclua a conta.",
     },
     others: {
       heading: "O que os outros veem",
-      body: "Estudantes que entraram em uma conta veem seu nome público e seu XP no ranking, e nada mais.",
+      body: "Estudantes que fizeram login veem seu nome público e seu XP no ranking, e nada mais.",
     },
     tracking: {
       heading: "Sem anúncios nem rastreamento",
@@ -553,14 +553,14 @@ export const pt: Messages = {
     },
     deletion: {
       heading: "Como apagar seus dados",
-      body: "Perfil › Excluir conta apaga na hora sua conta e o progresso dela do nosso servidor. Para apagar o progresso de visitante, desinstale o app.",
+      body: "Perfil › Excluir conta apaga na hora sua conta e o progresso dela do nosso servidor. Para apagar o progresso de visitante, desinstale o app. Os backups do celular ainda podem conter uma cópia.",
     },
   },
   credits: {
     title: "Créditos",
     phrases: {
       heading: "Frases",
-      body: "As frases, notas e traduções foram escritas e revisadas por modelos de IA, e as pronúncias foram conferidas em um dicionário. Elas ainda não foram revisadas por falantes nativos.",
+      body: "As frases, notas e traduções foram escritas e revisadas por modelos de IA, e as pronúncias foram conferidas em um dicionário. O conteúdo ainda não foi revisado por falantes nativos.",
     },
     fonts: {
       heading: "Fontes",

@@ -17,7 +17,7 @@ describe("translate", () => {
   test.each([
     ["zh-Hant", ["你完成了第一課。", "你完成了 5 課。"]],
     ["zh-Hans", ["你完成了第一课。", "你完成了 5 课。"]],
-    ["ja", ["初めてのレッスンを完了しました。", "レッスンを5件完了しました。"]],
+    ["ja", ["初めてのレッスンを完了しました。", "5レッスンを完了しました。"]],
     ["ko", ["첫 레슨을 마쳤어요.", "레슨 5개를 마쳤어요."]],
   ] as const)("uses the optional %s singular form only for count 1", (language, expected) => {
     const { translate } = createTranslator(language);
