@@ -35,13 +35,20 @@ export function loadDueItems(sql: Sql, userId: string, now: Date): Promise<Revie
   );
 }
 
-export async function loadDueSummary(sql: Sql, userId: string, now: Date): Promise<DueSummary> {
+/** Counting takes longer the more items are due; a caller that knows the count can pass it. */
+export async function loadDueSummary(
+  sql: Sql,
+  userId: string,
+  now: Date,
+  knownDueCount: number | null = null,
+): Promise<DueSummary> {
   const [summary] = await sql.getAllAsync<DueSummary>(
     `SELECT
-       (SELECT count(*) FROM ${VISIBLE_REVIEW_ITEMS} WHERE user_id = ? AND due_at <= ?) AS dueCount,
-       (SELECT due_at FROM ${VISIBLE_REVIEW_ITEMS} WHERE user_id = ? AND due_at > ?
+       coalesce(?3, (SELECT count(*) FROM ${VISIBLE_REVIEW_ITEMS}
+                     WHERE user_id = ?1 AND due_at <= ?2)) AS dueCount,
+       (SELECT due_at FROM ${VISIBLE_REVIEW_ITEMS} WHERE user_id = ?1 AND due_at > ?2
         ORDER BY due_at LIMIT 1) AS nextDueAt`,
-    [userId, now.toISOString(), userId, now.toISOString()],
+    [userId, now.toISOString(), knownDueCount],
   );
   return summary;
 }

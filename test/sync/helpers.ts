@@ -9,7 +9,7 @@ import { createXpEvent } from "../../src/domain/xp";
 import { syncNow } from "../../src/store/syncThunks";
 import { signIn, TEST_EMAIL } from "../accountActions";
 import { createFakeApi, type FakeApi } from "../fakeApi";
-import { createTestDevice, type TestDeviceOptions } from "../testDevice";
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from "../testDevice";
 import { SMALL_PACK } from "../testPack";
 import { startTestServer, type TestServer } from "../testServer";
 
@@ -24,15 +24,20 @@ export const BACKENDS = [
   { name: "the real server", startBackend: () => startTestServer(SMALL_PACK) },
 ];
 
-/** The app's timers fire only when a test advances them. Call it before other `beforeEach` hooks. */
+const launchedDevices: TestDevice[] = [];
+
+/**
+ * The app's timers fire only when a test advances them, and every phone stops after its test.
+ * Call it before other `beforeEach` hooks.
+ */
 export function useManualTimers() {
-  beforeEach(
-    () =>
-      void jest.useFakeTimers({
-        doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate", "performance", "hrtime"],
-      }),
-  );
-  afterEach(() => void jest.useRealTimers());
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate"] });
+  });
+  afterEach(() => {
+    launchedDevices.splice(0).forEach((device) => device.stopStore());
+    jest.useRealTimers();
+  });
 }
 
 export async function waitUntil(condition: () => unknown) {
@@ -46,6 +51,7 @@ export async function waitUntil(condition: () => unknown) {
 /** A device with the small pack and a running store. `relaunchApp` replaces `store`. */
 export async function launchPhone(api: Backend, options: TestDeviceOptions = {}) {
   const device = await createTestDevice({ api, bundledPack: SMALL_PACK, ...options });
+  launchedDevices.push(device);
   device.moment.now = api.getCurrentTime();
   const phone = Object.assign(device, {
     store: await device.launchStore(),
@@ -121,4 +127,22 @@ export async function loadServerRecords(api: Backend, email = TEST_EMAIL): Promi
     pages.push(await client.pullRecords(accessToken, pages.at(-1)!.nextSince));
   const lists = RECORD_TYPES.map((type) => [type, pages.flatMap((page): object[] => page[type])]);
   return { ...pages.at(-1), ...Object.fromEntries(lists) };
+}
+
+/** Creates an account, and returns its routes. */
+export async function createApiAccount(api: Backend, displayName?: string) {
+  const session = await signInDirectly(api);
+  const { client, accessToken } = session;
+  if (displayName) await client.updateProfile(accessToken, { displayName });
+  return {
+    ...session,
+    push: (body) => client.pushRecords(accessToken, body),
+    pull: (since?: string) => client.pullRecords(accessToken, since),
+    updateProfile: (body) => client.updateProfile(accessToken, body),
+    getLeaderboard: (period) => client.getLeaderboard(accessToken, period),
+  };
+}
+
+export function expectRefusal(request: Promise<unknown>, code: string) {
+  return expect(request).rejects.toMatchObject({ code });
 }
