@@ -18,6 +18,8 @@ const LATEST_MIDNIGHT_QUARTER = 12 * 4;
 type DateReader = (instant: Date) => LocalDate;
 
 const dateReadersByTimeZone = new Map<string, DateReader>();
+/** The last result of `getStartOfDate`, as an offset from UTC midnight. It rarely changes. */
+let lastMidnightQuarter = 0;
 
 function createDateReader(timeZone: string): DateReader {
   try {
@@ -48,13 +50,20 @@ export function getLocalDate(instant: Date, timeZone: string): LocalDate {
 export function getStartOfDate(date: LocalDate, timeZone: string): Date {
   const utcMidnight = Date.parse(`${date}T00:00:00Z`);
   const toInstant = (quarter: number): Date => new Date(utcMidnight + quarter * QUARTER_HOUR_MS);
+  const isBeforeDate = (quarter: number): boolean =>
+    getLocalDate(toInstant(quarter), timeZone) < date;
+  if (isBeforeDate(lastMidnightQuarter - 1) && !isBeforeDate(lastMidnightQuarter)) {
+    return toInstant(lastMidnightQuarter);
+  }
+
   let low = EARLIEST_MIDNIGHT_QUARTER;
   let high = LATEST_MIDNIGHT_QUARTER;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (getLocalDate(toInstant(middle), timeZone) < date) low = middle + 1;
+    if (isBeforeDate(middle)) low = middle + 1;
     else high = middle;
   }
+  lastMidnightQuarter = low;
   return toInstant(low);
 }
 

@@ -107,8 +107,10 @@ export function applyQuizAnswer(
   { now, timeZone }: Moment,
 ): ReviewItem {
   if (!isCorrect) return gradeReviewItem(item, GRADES.again, now, timeZone);
+  // Undoing a grade also sets `updatedAt`, but leaves the item due.
   const wasGradedToday =
     item.lastGrade !== null &&
+    item.dueAt > item.updatedAt &&
     getLocalDate(new Date(item.updatedAt), timeZone) === getLocalDate(now, timeZone);
   return wasGradedToday ? item : gradeReviewItem(item, GRADES.good, now, timeZone);
 }
