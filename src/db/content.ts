@@ -26,10 +26,11 @@ export async function loadContentPack(sql: Sql): Promise<ContentPack | null> {
 }
 
 async function insertPhrases(sql: Sql, phrases: Phrase[]): Promise<void> {
-  await sql.runAsync(
-    "INSERT INTO phrases (id, phrase_json) SELECT value ->> 'id', value FROM json_each(?)",
-    [JSON.stringify(phrases)],
-  );
+  // With the ids as keys, SQLite does not parse each phrase a second time to find its id.
+  const phrasesById = Object.fromEntries(phrases.map((phrase) => [phrase.id, phrase]));
+  await sql.runAsync("INSERT INTO phrases (id, phrase_json) SELECT key, value FROM json_each(?)", [
+    JSON.stringify(phrasesById),
+  ]);
 }
 
 /** Review items of phrases that `pack` lacks are kept; queries hide them by joining `phrases`. */

@@ -9,6 +9,7 @@ import { createQuiz } from "../domain/quiz";
 import { createXpEvent, getLessonEventId, type DailyGoal, type XpEvent } from "../domain/xp";
 import { awardXp } from "./awardXp";
 import { setClock, toClockState } from "./clockSlice";
+import { predictDueCount } from "./dueCount";
 import {
   recordCompletedLesson,
   recordXpAward,
@@ -74,6 +75,7 @@ export function finishLesson(
     const { userId } = account;
     const { categoryId, lessonIndex } = lesson;
     const moment = clock.getMoment();
+    const clockState = toClockState(moment);
     const mistakeIds = listMistakeIds(session);
     const score = session.questions.length - mistakeIds.length;
     const events = createLessonEvents(session, score, settings.dailyGoal, moment, createUuid);
@@ -94,15 +96,20 @@ export function finishLesson(
         ...progress.completedLessons,
         [getLessonKey(lesson)]: storedProgress,
       };
+      const gradedDueItems = storedItems.filter(
+        ({ phraseId, dueAt }) =>
+          new Date(dueAt) <= moment.now && changedItems.some((item) => item.phraseId === phraseId),
+      );
+      const dueCount = predictDueCount(getState(), clockState, gradedDueItems.length);
       return {
         lessonProgress: storedProgress,
         award: await awardXp(sql, { userId, events, library, completedLessons, moment }),
-        due: await loadDueSummary(sql, userId, moment.now),
+        due: await loadDueSummary(sql, userId, moment.now, dueCount),
         newPhraseCount: phraseIds.length - storedItems.length,
       };
     });
 
-    dispatch(setClock(toClockState(moment)));
+    dispatch(setClock(clockState));
     dispatch(recordCompletedLesson(lessonProgress));
     dispatch(recordXpAward(award));
     dispatch(setDueSummary(due));

@@ -4,6 +4,7 @@ import { gradeReviewItem, type Grade } from "../domain/scheduler";
 import { createXpEvent } from "../domain/xp";
 import { awardXp } from "./awardXp";
 import { setClock, toClockState } from "./clockSlice";
+import { predictDueCount } from "./dueCount";
 import { recordXpAward, setDueSummary } from "./progressSlice";
 import { recordGrade, removeLastGrade, setReviewItems } from "./reviewSlice";
 import type { AppThunk } from "./store";
@@ -23,6 +24,7 @@ export function gradeCurrentCard(grade: Grade): AppThunk {
     const { completedLessons } = progress;
     const moment = clock.getMoment();
     const item = review.items[review.grades.length];
+    const clockState = toClockState(moment);
     const isLastCard = review.grades.length === review.items.length - 1;
 
     const { award, due } = await database.transact(async (sql) => {
@@ -32,16 +34,14 @@ export function gradeCurrentCard(grade: Grade): AppThunk {
       const events = hasEarnedXp
         ? []
         : [createXpEvent(createUuid(), "review", settings.dailyGoal, moment)];
+      const dueCount = isLastCard ? null : predictDueCount(getState(), clockState, 1);
       return {
         award: await awardXp(sql, { userId, events, library, completedLessons, moment }),
-        // Counting takes longer the more items are due, so it runs once for each session.
-        due: isLastCard
-          ? await loadDueSummary(sql, userId, moment.now)
-          : { ...progress.due, dueCount: Math.max(0, progress.due.dueCount - 1) },
+        due: await loadDueSummary(sql, userId, moment.now, dueCount),
       };
     });
 
-    dispatch(setClock(toClockState(moment)));
+    dispatch(setClock(clockState));
     dispatch(recordXpAward(award));
     dispatch(setDueSummary(due));
     dispatch(recordGrade({ grade, earnedXp: award.earnedXp }));
