@@ -11,6 +11,7 @@ const API_MISSING_IN_HERMES = [
   ),
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
+  { object: "globalThis", property: "crypto" },
   { property: "toSorted" },
 ].map((entry) => ({ ...entry, message: HERMES_MESSAGE }));
 
@@ -20,6 +21,7 @@ const FORBIDDEN_IMPORTS = {
   domain: [...UI_DIRECTORIES, "constants", "store", "sync", "db", "api", "platform"],
   db: [...UI_DIRECTORIES, "store", "sync", "api", "platform"],
   api: [...UI_DIRECTORIES, "store", "sync", "db"],
+  platform: [...UI_DIRECTORIES, "store", "sync"],
   sync: [...UI_DIRECTORIES, "store"],
   store: UI_DIRECTORIES,
   components: ["screens", "db", "sync"],

@@ -36,6 +36,13 @@ function listVoicesWithTimeout(engine: SpeechEngine): Promise<Voice[]> {
 export function createSpeechService(engine: SpeechEngine): SpeechService {
   let finishCurrentUtterance: ((outcome: SpeechOutcome) => void) | undefined;
 
+  function cancelUtterance(outcome: SpeechOutcome): void {
+    if (!finishCurrentUtterance) return;
+    finishCurrentUtterance(outcome);
+    // An engine that cannot stop is disconnected, and so is silent already.
+    engine.stop().catch(() => undefined);
+  }
+
   return {
     async listCantoneseVoices() {
       const voices = await listVoicesWithTimeout(engine);
@@ -48,7 +55,7 @@ export function createSpeechService(engine: SpeechEngine): SpeechService {
       finishCurrentUtterance?.("stopped");
       return new Promise((resolve) => {
         // iOS never calls onError, and a disconnected Android engine calls nothing.
-        const startTimer = setTimeout(() => finishUtterance("failed"), SPEECH_START_TIMEOUT_MS);
+        const startTimer = setTimeout(() => cancelUtterance("failed"), SPEECH_START_TIMEOUT_MS);
 
         function finishUtterance(outcome: SpeechOutcome): void {
           clearTimeout(startTimer);
@@ -79,11 +86,6 @@ export function createSpeechService(engine: SpeechEngine): SpeechService {
       });
     },
 
-    stopSpeaking() {
-      if (!finishCurrentUtterance) return;
-      finishCurrentUtterance("stopped");
-      // An engine that cannot stop is disconnected, and so is silent already.
-      engine.stop().catch(() => undefined);
-    },
+    stopSpeaking: () => cancelUtterance("stopped"),
   };
 }
