@@ -1,5 +1,5 @@
 import { MIN_TOUCH_SIZE } from "../constants/layout";
-import type { PhraseColumn } from "../domain/jyutping";
+import { convertToYale, type PhraseColumn } from "../domain/jyutping";
 
 interface ColumnLayout {
   rows: PhraseColumn[][];
@@ -9,16 +9,23 @@ interface ColumnLayout {
 const MIN_COLUMN_WIDTH = MIN_TOUCH_SIZE + 2;
 /** Indexed by the number of rows minus one. */
 const MAX_COLUMN_WIDTHS = [76, 58, 50];
+// The following widths are in units of one character's column.
 const PUNCTUATION_WIDTH = 0.35;
+const LATIN_LETTER_WIDTH = 0.48;
+const ROMANIZATION_LETTER_WIDTH = 0.17;
+/** Up to this many letters, a romanized syllable is narrower than its character's column. */
+const MAX_FITTING_LETTER_COUNT = 6;
 
 export function isLatinText(text: string): boolean {
   return /^[a-z]/i.test(text);
 }
 
-/** Returns the width of `column` in units of one character's column. */
 function measureColumn({ text, jyutping, punctuation }: PhraseColumn): number {
-  const textWidth = isLatinText(text) ? Math.max(text.length * 0.4, jyutping.length * 0.17, 1) : 1;
-  return textWidth + (punctuation ? PUNCTUATION_WIDTH : 0);
+  const textWidth = isLatinText(text) ? text.length * LATIN_LETTER_WIDTH : 1;
+  const letterCount = Math.max(jyutping.length, convertToYale(jyutping).length);
+  const romanizationWidth =
+    letterCount > MAX_FITTING_LETTER_COUNT ? letterCount * ROMANIZATION_LETTER_WIDTH : 1;
+  return Math.max(textWidth, romanizationWidth) + (punctuation ? PUNCTUATION_WIDTH : 0);
 }
 
 function measureRow(row: PhraseColumn[]): number {
