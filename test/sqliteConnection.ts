@@ -1,10 +1,11 @@
 import initSqlJs from "sql.js";
-import type { Sql } from "../src/db/database";
+import type { Sql, SqlValue } from "../src/db/database";
 
 export interface TestConnection extends Sql {
   /** Statements that match reject as on a full disk. */
   failingStatementPattern: RegExp | null;
   exportFile(): Uint8Array;
+  close(): void;
 }
 
 const sqlJsPromise = initSqlJs();
@@ -22,6 +23,7 @@ export async function openTestConnection(file?: Uint8Array): Promise<TestConnect
   const connection: TestConnection = {
     failingStatementPattern: null,
     exportFile: () => database.export(),
+    close: () => database.close(),
     async execAsync(statements) {
       failIfMatched(statements);
       database.exec(statements);
@@ -30,7 +32,7 @@ export async function openTestConnection(file?: Uint8Array): Promise<TestConnect
       failIfMatched(statement);
       database.run(statement, parameters);
     },
-    async getAllAsync<Row>(statement, parameters) {
+    async getAllAsync<Row>(statement: string, parameters: SqlValue[]) {
       failIfMatched(statement);
       const prepared = database.prepare(statement, parameters);
       try {
