@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, type ReactElement } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -22,7 +23,11 @@ export function Touchable({
   pressedStyle = styles.pressed,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+
   function handlePress(): void {
+    // A screen still receives taps while the next one slides in; they would repeat its action.
+    if (navigation?.isFocused() === false) return;
     playTapHaptic();
     onPress();
   }
