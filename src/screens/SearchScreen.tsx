@@ -16,7 +16,7 @@ import { TRANSITION_DURATION_MS } from "../constants/layout";
 import { searchPhrases } from "../domain/search";
 import { useSave } from "../hooks/useSave";
 import { useTranslator } from "../hooks/useTranslator";
-import { useAppDispatch } from "../store/hooks";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { selectSearchIndex } from "../store/selectors";
 import { addRecentSearch } from "../store/settingsThunks";
 import type { RootState } from "../store/store";
@@ -37,14 +37,15 @@ export function SearchScreen(): ReactElement {
     return () => clearTimeout(timer);
   }, [store]);
 
+  const searchIndex = useAppSelector((state) => (query ? selectSearchIndex(state) : null));
   const items = useMemo<PhraseListItem[]>(() => {
-    const phrases = query ? searchPhrases(selectSearchIndex(store.getState()), query) : [];
+    const phrases = searchIndex ? searchPhrases(searchIndex, query) : [];
     const heading = {
       id: "count",
       title: translate("common.phraseCount", { count: phrases.length }),
     };
     return phrases.length > 0 ? [heading, ...phrases] : [];
-  }, [query, store, translate]);
+  }, [query, searchIndex, translate]);
 
   const recordQuery = useCallback(() => {
     if (query) void save(() => dispatch(addRecentSearch(query)));
