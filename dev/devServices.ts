@@ -7,7 +7,9 @@ import { createDeviceServices } from "../src/platform/deviceServices";
 import type { Services } from "../src/platform/services";
 import { createSpeechService } from "../src/platform/speech";
 import { BROWSER_STAND_INS } from "./browserStandIns";
+import { addSampleHistory } from "./sampleHistory";
 import { createSpeechStandIn } from "./speechStandIn";
+import { addStorageFaults } from "./storageFaults";
 import { readSwitches } from "./switches";
 
 const API_PORT = 4000;
@@ -30,11 +32,19 @@ function createShiftedClock(dayCount: number): Clock {
 
 export function createDevServices(): Services {
   const isBrowser = Platform.OS === "web";
-  const { voices = isBrowser ? "cantonese" : "device", days, apiUrl } = readSwitches();
-  return {
+  const {
+    voices = isBrowser ? "cantonese" : "device",
+    days,
+    apiUrl,
+    historyDayCount,
+  } = readSwitches();
+  const services: Services = {
     ...createDeviceServices({ apiUrl: apiUrl ?? getDefaultApiUrl() }),
     ...(isBrowser && BROWSER_STAND_INS),
     ...(voices !== "device" && { speech: createSpeechService(createSpeechStandIn(voices)) }),
     clock: createShiftedClock(days),
   };
+  const database =
+    historyDayCount > 0 ? addSampleHistory(services, historyDayCount) : services.database;
+  return { ...services, database: addStorageFaults(database) };
 }
