@@ -46,7 +46,7 @@ test("sign-in and leaderboard", async ({ device, server }) => {
   await startAsGuest(device);
   await device.openTab("profile");
   await device.tapButton("profile.createAccount");
-  await captureScreen(device, "sign-in", device.getMessage("signIn.emailTitle"));
+  await captureScreen(device, "sign-in", device.getMessage("signIn.emailLabel"));
   await device.fillField("signIn.emailLabel", "learner");
   await device.tapButton("signIn.sendCode");
   await captureScreen(device, "sign-in-invalid", device.getMessage("signIn.emailInvalid"));
@@ -55,13 +55,13 @@ test("sign-in and leaderboard", async ({ device, server }) => {
   await captureScreen(device, "sign-in-offline", device.getMessage("apiError.offline"));
   await device.setOffline(false);
   await requestCode(device);
-  await captureScreen(device, "sign-in-code", device.getMessage("signIn.codeTitle"));
+  await captureScreen(device, "sign-in-code", device.getMessage("signIn.codeLabel"));
   device.allowRefusal("/auth/code/verify", 401);
   await submitCode(device, "000000");
   const codeError = device.getMessage("apiError.code_incorrect");
   await captureScreen(device, "sign-in-code-incorrect", codeError);
   await submitCode(device);
-  await captureScreen(device, "display-name", device.getMessage("displayName.heading"));
+  await captureScreen(device, "display-name", device.getMessage("displayName.hint"));
   await submitDisplayName(device, "ab");
   await captureScreen(device, "display-name-invalid", device.getMessage("displayName.tooShort"));
   await goBack(device, "common.notNow");
@@ -131,7 +131,7 @@ test("signed-in learner", async ({ device, server }) => {
 
   await device.page.evaluate(() => localStorage.removeItem("dev.tokens"));
   await device.tapButton("sync.syncNow");
-  await captureScreen(device, "profile-session-expired", device.getMessage("sync.expiredMessage"));
+  await captureScreen(device, "profile-session-expired", device.getMessage("sync.progressSafe"));
   await device.openTab("leaderboard");
   await captureScreen(device, "leaderboard-session-expired", device.getButton("signIn.title"));
 });

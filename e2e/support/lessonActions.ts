@@ -23,6 +23,15 @@ export function getLessonRow(device: Device, lessonNumber: number) {
   return device.getByRole("button", matchPrefix(`${label},`));
 }
 
+export async function expectLessonStatus(
+  device: Device,
+  lessonNumber: number,
+  status: "available" | "locked",
+) {
+  const pattern = new RegExp(`, ${device.translate(`categories.status.${status}`)}$`);
+  await expect(getLessonRow(device, lessonNumber)).toHaveAccessibleName(pattern);
+}
+
 export async function openCategory(device: Device, category = FIRST_CATEGORY) {
   await device.tapRow(category.names[device.language]);
 }
@@ -58,7 +67,9 @@ export async function readQuestion(device: Device, lesson: Lesson, position: num
 
   const areOptionsCantonese = type === "meaningToCharacters" || type === "jyutpingToCharacters";
   const options = device.page.getByTestId("answer-option");
-  const labels = await options.evaluateAll((elements) => elements.map((el) => el.ariaLabel));
+  const labels = await options.evaluateAll((elements) =>
+    elements.map((option) => option.ariaLabel),
+  );
   for (const phrase of lesson.phrases) {
     const translation = phrase.translations[device.language];
     const index = labels.indexOf(areOptionsCantonese ? phrase.hanzi : translation);

@@ -4,6 +4,7 @@ import { expect, test } from "../support/fixtures";
 import {
   answerQuestion,
   dismissCelebration,
+  expectLessonStatus,
   getLessonRow,
   getPosition,
   gradeCard,
@@ -37,10 +38,8 @@ test("a guest learns a lesson without the API and reviews it the next day", asyn
   await test.step("only the first lesson is open", async () => {
     await startAsGuest(device);
     await openCategory(device);
-    const getStatus = (status: "available" | "locked") =>
-      new RegExp(`, ${device.translate(`categories.status.${status}`)}$`);
-    await expect(getLessonRow(device, 1)).toHaveAccessibleName(getStatus("available"));
-    await expect(getLessonRow(device, 2)).toHaveAccessibleName(getStatus("locked"));
+    await expectLessonStatus(device, 1, "available");
+    await expectLessonStatus(device, 2, "locked");
   });
 
   await test.step("a card shows characters, Jyutping and meaning", async () => {
@@ -76,9 +75,7 @@ test("a guest learns a lesson without the API and reviews it the next day", asyn
     await device.tapButton("common.continue");
     await expect(device.getMessage("badges.ding-ding")).toBeVisible();
     await dismissCelebration(device);
-    await expect(getLessonRow(device, 2)).toHaveAccessibleName(
-      new RegExp(`, ${device.translate("categories.status.available")}$`),
-    );
+    await expectLessonStatus(device, 2, "available");
     await goBack(device);
     await expect(device.getValue("stats.totalXp", 25)).toBeVisible();
   });

@@ -2,7 +2,7 @@ import { convertToYale } from "../../src/domain/jyutping";
 import { findPhrasesWithCharacter } from "../../src/domain/library";
 import { DEFAULT_SETTINGS, SLOW_RATE_FACTOR } from "../../src/domain/settings";
 import { expect, test } from "../support/fixtures";
-import { getLessonRow, openCategory, startAsGuest } from "../support/lessonActions";
+import { expectLessonStatus, openCategory, startAsGuest } from "../support/lessonActions";
 import { FIRST_CATEGORY, FIRST_PHRASE, LIBRARY } from "../support/library";
 import { getPhraseRow, goBack, openSearchResult, typeQuery } from "../support/navigationActions";
 
@@ -123,9 +123,7 @@ test("the phrasebook opens a phrase of a locked lesson and changes no progress",
 
   await goBack(device);
   await goBack(device);
-  await expect(getLessonRow(device, LOCKED_PHRASE.lessonIndex + 1)).toHaveAccessibleName(
-    new RegExp(`, ${device.translate("categories.status.locked")}$`),
-  );
+  await expectLessonStatus(device, LOCKED_PHRASE.lessonIndex + 1, "locked");
 });
 
 test("the first-week list runs from the first essential phrase to the last", async ({
