@@ -67,6 +67,13 @@ export const CategoryGrid = memo(function CategoryGrid() {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 9 },
   watermark: { position: "absolute", top: 9, right: 8 },
-  labels: { flexGrow: 1, flexDirection: "row", alignItems: "flex-end", gap: 4 },
-  name: { flex: 1 },
+  labels: {
+    marginTop: "auto",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 4,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

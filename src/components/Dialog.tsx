@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, withOpacity } from "../constants/colors";
 import { RADII, SPACING } from "../constants/layout";
 import { useTranslator } from "../hooks/useTranslator";
@@ -25,10 +26,14 @@ interface ConfirmDialogProps extends Omit<DialogCardProps, "children"> {
 
 /** The dimmed backdrop and the card, without a native modal. */
 export function DialogCard({ children, ...introduction }: DialogCardProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <ScrollView
       style={[StyleSheet.absoluteFill, styles.backdrop]}
-      contentContainerStyle={styles.center}
+      contentContainerStyle={[
+        styles.center,
+        { paddingTop: insets.top + SPACING.screen, paddingBottom: insets.bottom + SPACING.screen },
+      ]}
     >
       <View role="alertdialog" aria-modal aria-label={introduction.title} style={styles.card}>
         <Introduction {...introduction} />
@@ -89,8 +94,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 20,
-    paddingVertical: 60,
+    paddingHorizontal: SPACING.screen,
   },
   card: {
     width: "100%",

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/layout";
-import { useContentWidth, useIsSingleColumn } from "../hooks/useContentWidth";
+import { useContentWidth, useIsSingleColumn } from "../hooks/useLayout";
 
 const THREE_COLUMN_WIDTH = 600;
 

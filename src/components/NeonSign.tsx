@@ -3,10 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { COLORS, withOpacity } from "../constants/colors";
 import { CantoneseText } from "./AppText";
 
-export function NeonSign(): ReactElement {
+export function NeonSign({ size }: { size: number }): ReactElement {
   return (
-    <View aria-hidden style={styles.tube}>
-      <CantoneseText allowFontScaling={false} size={76} style={styles.characters}>
+    <View aria-hidden style={[styles.tube, { borderRadius: size / 3 }]}>
+      <CantoneseText
+        allowFontScaling={false}
+        size={size}
+        style={[
+          styles.characters,
+          { paddingHorizontal: size / 3, paddingTop: size / 12, paddingBottom: size / 6 },
+        ]}
+      >
         好叻
       </CantoneseText>
     </View>
@@ -16,15 +23,12 @@ export function NeonSign(): ReactElement {
 const styles = StyleSheet.create({
   tube: {
     alignSelf: "center",
-    borderRadius: 26,
+
     borderWidth: 3,
     borderColor: COLORS.textOnGradient,
     boxShadow: `0 0 8px ${COLORS.accent}, 0 0 30px ${withOpacity(COLORS.accent, 0.75)}, inset 0 0 18px ${withOpacity(COLORS.accent, 0.7)}`,
   },
   characters: {
-    paddingHorizontal: 26,
-    paddingTop: 6,
-    paddingBottom: 12,
     textShadowColor: COLORS.accent,
     textShadowRadius: 22,
   },

@@ -4,6 +4,7 @@ import { COLORS, createTintStyle } from "../constants/colors";
 import { RADII } from "../constants/layout";
 import type { Phrase } from "../domain/content";
 import type { PhraseColumn } from "../domain/jyutping";
+import { useIsCompact } from "../hooks/useLayout";
 import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { BookmarkButton } from "./BookmarkButton";
@@ -32,6 +33,7 @@ export function PhraseCardFrame({
   children,
 }: PhraseCardFrameProps): ReactElement {
   const { translate } = useTranslator();
+  const isCompact = useIsCompact();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -45,7 +47,7 @@ export function PhraseCardFrame({
         )}
         <BookmarkButton phraseId={phrase.id} />
       </View>
-      <View style={styles.body}>{children}</View>
+      <View style={[styles.body, isCompact && styles.compactBody]}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Card>
   );
@@ -112,6 +114,7 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 24,
   },
+  compactBody: { gap: 12, paddingTop: 0, paddingBottom: 14 },
   translation: { paddingHorizontal: 8 },
   footer: { padding: 16, paddingTop: 0 },
 });

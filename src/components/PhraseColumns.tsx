@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getTones, splitPhrase, type PhraseColumn } from "../domain/jyutping";
-import { useContentWidth } from "../hooks/useContentWidth";
+import { useContentWidth, useIsCompact } from "../hooks/useLayout";
 import { useAppSelector } from "../store/hooks";
 import { selectRomanization } from "../store/selectors";
 import { CantoneseText } from "./AppText";
@@ -18,6 +18,8 @@ interface PhraseColumnsProps {
 
 /** The horizontal padding and border of the card around the phrase. */
 const CARD_PADDING = 13;
+
+const MAX_COMPACT_COLUMN_WIDTH = 56;
 
 function Column({
   column,
@@ -56,7 +58,11 @@ export function PhraseColumns({
   const [isRevealed, setIsRevealed] = useState(false);
   const isRomanized = romanization !== "hidden" || isRevealed;
   const availableWidth = useContentWidth() - 2 * CARD_PADDING;
-  const { rows, columnWidth } = layOutColumns(splitPhrase(hanzi, jyutping), availableWidth);
+  const { rows, columnWidth: fullWidth } = layOutColumns(
+    splitPhrase(hanzi, jyutping),
+    availableWidth,
+  );
+  const columnWidth = useIsCompact() ? Math.min(fullWidth, MAX_COMPACT_COLUMN_WIDTH) : fullWidth;
   const punctuationStyle = { marginTop: columnWidth * 0.62, marginHorizontal: -columnWidth * 0.1 };
 
   function renderColumn(column: PhraseColumn, index: number): ReactElement {

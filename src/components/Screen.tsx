@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
-import { useContext, type ReactElement, type ReactNode } from "react";
+import { useContext, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, withOpacity } from "../constants/colors";
@@ -17,6 +17,8 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** A new value scrolls the content back to the top. */
   scrollKey?: number;
+  /** Keeps the end of the content in view, for an answer that has just appeared there. */
+  isScrolledToEnd?: boolean;
   gradientColor?: string;
   gradientHeight?: number;
   /** False when a child is a list that scrolls by itself. */
@@ -24,12 +26,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+const FOOTER_FADE_COLORS = [withOpacity(COLORS.screen, 0), COLORS.screen] as const;
+
 export function Screen({
   header,
   footer,
   bottomPanel,
   backdrop,
   scrollKey,
+  isScrolledToEnd = false,
   gradientColor,
   gradientHeight = 280,
   isScrollable = true,
@@ -38,6 +43,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = hasTabBar || bottomPanel ? 0 : insets.bottom;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function alignContent(): void {
+    if (isScrolledToEnd) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -63,14 +74,22 @@ export function Screen({
             key={scrollKey}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
+            ref={scrollViewRef}
+            indicatorStyle="white"
+            onLayout={alignContent}
+            onContentSizeChange={alignContent}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.listContainer}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />
+            {footer}
+          </View>
+        )}
         {bottomPanel}
       </View>
     </KeyboardAvoidingView>
@@ -83,5 +102,13 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   content: { flexGrow: 1, padding: SPACING.screen, paddingTop: 10, gap: 12 },
   listContainer: { flex: 1 },
+  footerFade: {
+    position: "absolute",
+    top: -SPACING.screen,
+    left: 0,
+    right: 0,
+    height: SPACING.screen,
+    pointerEvents: "none",
+  },
   footer: { paddingHorizontal: SPACING.screen, paddingTop: 6, paddingBottom: 12, gap: SPACING.gap },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { SPACING } from "../constants/layout";
-import { useIsSingleColumn } from "../hooks/useContentWidth";
+import { useIsSingleColumn } from "../hooks/useLayout";
 import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { Card } from "./Card";

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
+import { useIsCompact } from "../hooks/useLayout";
 import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -15,9 +16,10 @@ interface IntroductionProps {
 
 /** An icon tile, a title and one sentence, at the top of a screen or a dialog. */
 export function Introduction({ icon, color, title, message }: IntroductionProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.introduction}>
-      <IconTile name={icon} color={color} size={76} />
+      <IconTile name={icon} color={color} size={isCompact ? 56 : 76} />
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>

@@ -154,7 +154,7 @@ export const es: Messages = {
     grade: { again: "Otra vez", hard: "Difícil", good: "Bien", easy: "Fácil" },
     undo: "Deshacer la última valoración",
     caughtUp: "Todo al día",
-    nextDue: "Próximo repaso · %{date}",
+    nextDue: "Próximo repaso: %{date}",
     reviewMore: "Repasar %{count} más",
     xpCapReached:
       "Los repasos dan hasta %{count} XP al día. Después siguen contando para tus insignias.",
@@ -226,7 +226,7 @@ export const es: Messages = {
   },
   search: {
     title: "Buscar",
-    placeholder: "Carácter, sonido, traducción",
+    placeholder: "Buscar frases",
     clear: "Borrar búsqueda",
     recent: "Búsquedas recientes",
     clearRecent: "Borrar búsquedas recientes",
@@ -446,12 +446,12 @@ export const es: Messages = {
       one: "%{count} cambio no se pudo sincronizar y sigue en este teléfono",
       other: "%{count} cambios no se pudieron sincronizar y siguen en este teléfono",
     },
-    offline: "Sin conexión. Tu progreso está a salvo en este teléfono.",
-    failed: "Ahora no se puede sincronizar. Tu progreso está a salvo en este teléfono.",
+    offline: "Sin conexión",
+    failed: "No se puede sincronizar",
     lastSynced: "Última sincronización: %{time}",
     syncNow: "Sincronizar ahora",
     expiredTitle: "Vuelve a iniciar sesión para sincronizar",
-    expiredMessage: "Tu progreso está a salvo en este teléfono.",
+    progressSafe: "Tu progreso está a salvo en este teléfono.",
   },
   signIn: {
     title: "Iniciar sesión",

@@ -151,7 +151,7 @@ export const pt: Messages = {
     grade: { again: "De novo", hard: "Difícil", good: "Bom", easy: "Fácil" },
     undo: "Desfazer a última avaliação",
     caughtUp: "Tudo em dia",
-    nextDue: "Próxima revisão · %{date}",
+    nextDue: "Próxima revisão: %{date}",
     reviewMore: "Revisar mais %{count}",
     xpCapReached:
       "As revisões rendem até %{count} XP por dia. Depois disso, continuam contando para suas medalhas.",
@@ -223,7 +223,7 @@ export const pt: Messages = {
   },
   search: {
     title: "Buscar",
-    placeholder: "Caractere, som ou tradução",
+    placeholder: "Buscar frases",
     clear: "Limpar busca",
     recent: "Buscas recentes",
     clearRecent: "Limpar buscas recentes",
@@ -445,12 +445,12 @@ export const pt: Messages = {
       one: "%{count} alteração não pôde ser sincronizada e continua neste celular",
       other: "%{count} alterações não puderam ser sincronizadas e continuam neste celular",
     },
-    offline: "Você está offline. Seu progresso está seguro neste celular.",
-    failed: "Não é possível sincronizar agora. Seu progresso está seguro neste celular.",
+    offline: "Você está offline",
+    failed: "Não foi possível sincronizar",
     lastSynced: "Última sincronização: %{time}",
     syncNow: "Sincronizar agora",
     expiredTitle: "Entre de novo para sincronizar",
-    expiredMessage: "Seu progresso está seguro neste celular.",
+    progressSafe: "Seu progresso está seguro neste celular.",
   },
   signIn: {
     title: "Entrar",

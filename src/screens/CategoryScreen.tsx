@@ -11,6 +11,7 @@ import { getCategoryStyle } from "../constants/categoryStyles";
 import { getCategoryProgress, getLessonKey, getLessonStatus } from "../domain/lessonProgress";
 import { findCategory } from "../domain/library";
 import { useCelebrationOnFocus } from "../hooks/useCelebrationOnFocus";
+import { useIsCompact, useIsSingleColumn } from "../hooks/useLayout";
 import { useTranslator } from "../hooks/useTranslator";
 import type { ScreenProps } from "../navigation/routes";
 import { useAppSelector } from "../store/hooks";
@@ -22,6 +23,8 @@ export function CategoryScreen({ navigation, route }: ScreenProps<"Category">): 
   const { language, translate, formatPercent } = useTranslator();
   const category = findCategory(useAppSelector(selectLibrary), categoryId);
   const completedLessons = useAppSelector(selectCompletedLessons);
+  const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   useCelebrationOnFocus();
   if (!category) return <MissingContent />;
 
@@ -40,9 +43,9 @@ export function CategoryScreen({ navigation, route }: ScreenProps<"Category">): 
         />
       }
     >
-      <View style={styles.hero}>
+      <View style={[styles.hero, isSingleColumn && styles.stackedHero]}>
         <View style={styles.heroText}>
-          <AppText role="heading" variant="largeTitle">
+          <AppText role="heading" variant={isCompact ? "title" : "largeTitle"}>
             {category.names[language]}
           </AppText>
           <AppText variant="detail" weight={500}>
@@ -81,5 +84,6 @@ const styles = StyleSheet.create({
     marginTop: -6,
     marginBottom: 6,
   },
-  heroText: { flex: 1, gap: 4 },
+  stackedHero: { flexDirection: "column-reverse", alignItems: "stretch" },
+  heroText: { flexGrow: 1, flexShrink: 1, gap: 4 },
 });

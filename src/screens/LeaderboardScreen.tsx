@@ -41,7 +41,7 @@ export function LeaderboardScreen(): ReactElement {
           icon="podium"
           color={COLORS.xp}
           title={translate(isGuest ? "leaderboard.guestTitle" : "sync.expiredTitle")}
-          message={translate("leaderboard.guestMessage")}
+          message={translate(isGuest ? "leaderboard.guestMessage" : "sync.progressSafe")}
         >
           <Button
             label={translate(isGuest ? "welcome.signIn" : "signIn.title")}

@@ -58,6 +58,7 @@ export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactEle
   return (
     <Screen
       scrollKey={questionIndex}
+      isScrolledToEnd={answerId !== undefined}
       header={<ProgressHeader position={questionIndex + 1} total={questions.length} />}
       bottomPanel={
         answerId && (

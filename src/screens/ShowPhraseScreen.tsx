@@ -6,7 +6,7 @@ import { MissingContent } from "../components/MissingContent";
 import { PlayControls } from "../components/PlayButton";
 import { Screen } from "../components/Screen";
 import { COLORS } from "../constants/colors";
-import { useContentWidth } from "../hooks/useContentWidth";
+import { useContentWidth } from "../hooks/useLayout";
 import { useTranslator } from "../hooks/useTranslator";
 import type { ScreenProps } from "../navigation/routes";
 import { useAppSelector } from "../store/hooks";

@@ -44,9 +44,9 @@ export function VoiceCheckScreen({ navigation }: ScreenProps<"VoiceCheck">): Rea
     finishCheck({ preferredVoiceId: identifier, isVoiceRejected: false });
   }
 
-  function renderState(): ReactElement {
-    if (isChecking) {
-      return (
+  if (isChecking) {
+    return (
+      <Screen header={<Header title={translate("voiceCheck.title")} />}>
         <StateMessage
           icon="account-voice"
           color={COLORS.information}
@@ -55,26 +55,24 @@ export function VoiceCheckScreen({ navigation }: ScreenProps<"VoiceCheck">): Rea
         >
           <ActivityIndicator aria-label={translate("common.loading")} color={COLORS.information} />
         </StateMessage>
-      );
-    }
-    if (voice && !isSampleRejected) {
-      return (
-        <VoiceFound
-          voice={voice}
-          onConfirm={confirmVoice}
-          onReject={() => setIsSampleRejected(true)}
-        />
-      );
-    }
+      </Screen>
+    );
+  }
+  if (voice && !isSampleRejected) {
     return (
-      <VoiceSetup
-        isRecheckFailed={recheckCount > 0 && !voice}
+      <VoiceFound
+        voice={voice}
         onConfirm={confirmVoice}
-        onRecheck={recheckVoices}
-        onSkip={() => finishCheck({ isVoiceRejected: isSampleRejected })}
+        onReject={() => setIsSampleRejected(true)}
       />
     );
   }
-
-  return <Screen header={<Header title={translate("voiceCheck.title")} />}>{renderState()}</Screen>;
+  return (
+    <VoiceSetup
+      isRecheckFailed={recheckCount > 0 && !voice}
+      onConfirm={confirmVoice}
+      onRecheck={recheckVoices}
+      onSkip={() => finishCheck({ isVoiceRejected: isSampleRejected })}
+    />
+  );
 }

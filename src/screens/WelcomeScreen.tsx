@@ -6,7 +6,7 @@ import { NeonSign } from "../components/NeonSign";
 import { PillGroup } from "../components/PillGroup";
 import { Screen } from "../components/Screen";
 import { COLORS } from "../constants/colors";
-import { SPACING } from "../constants/layout";
+import { useIsCompact } from "../hooks/useLayout";
 import { useSaveSettings } from "../hooks/useSaveSettings";
 import { useTranslator } from "../hooks/useTranslator";
 import { LANGUAGE_OPTIONS } from "../i18n/translator";
@@ -14,15 +14,40 @@ import type { ScreenProps } from "../navigation/routes";
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
   const { language, translate } = useTranslator();
+  const isCompact = useIsCompact();
   const saveSettings = useSaveSettings();
   return (
-    <Screen gradientColor={COLORS.accent} gradientHeight={420}>
-      <View style={styles.hero}>
-        <NeonSign />
-        <DisplayText role="heading" size={46} style={styles.wordmark}>
+    <Screen
+      gradientColor={COLORS.accent}
+      gradientHeight={420}
+      footer={
+        <>
+          <Button
+            label={translate("welcome.continueAsGuest")}
+            onPress={() => navigation.navigate("VoiceCheck")}
+          />
+          <Button
+            variant="secondary"
+            label={translate("welcome.signIn")}
+            onPress={() => navigation.navigate("SignIn")}
+          />
+        </>
+      }
+    >
+      <View style={[styles.hero, isCompact && styles.compactHero]}>
+        <NeonSign size={isCompact ? 44 : 76} />
+        <DisplayText
+          role="heading"
+          size={isCompact ? 34 : 46}
+          style={[styles.wordmark, !isCompact && styles.spaceAbove]}
+        >
           Hou Lek
         </DisplayText>
-        <AppText color={COLORS.secondaryText} isCentered style={styles.tagline}>
+        <AppText
+          color={COLORS.secondaryText}
+          isCentered
+          style={[styles.tagline, !isCompact && styles.spaceBelow]}
+        >
           {translate("welcome.tagline")}
         </AppText>
         <SectionLabel isCentered>{translate("welcome.language")}</SectionLabel>
@@ -30,17 +55,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
           options={LANGUAGE_OPTIONS}
           selectedValue={language}
           onSelect={(uiLanguage) => saveSettings({ uiLanguage })}
-        />
-      </View>
-      <View style={styles.actions}>
-        <Button
-          label={translate("welcome.continueAsGuest")}
-          onPress={() => navigation.navigate("VoiceCheck")}
-        />
-        <Button
-          variant="secondary"
-          label={translate("welcome.signIn")}
-          onPress={() => navigation.navigate("SignIn")}
         />
       </View>
     </Screen>
@@ -55,7 +69,9 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 16,
   },
-  wordmark: { marginTop: 16, letterSpacing: 3 },
-  tagline: { maxWidth: 250, marginBottom: 18, fontSize: 16, lineHeight: 23 },
-  actions: { gap: SPACING.gap },
+  compactHero: { gap: 8, paddingTop: 8, paddingBottom: 0 },
+  spaceAbove: { marginTop: 16 },
+  spaceBelow: { marginBottom: 18 },
+  wordmark: { letterSpacing: 3 },
+  tagline: { maxWidth: 250, fontSize: 16, lineHeight: 23 },
 });

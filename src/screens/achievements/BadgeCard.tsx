@@ -52,5 +52,5 @@ export function BadgeCard({ achievement, count, unlockedAt }: AchievementStatus)
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: "center", gap: 4, paddingTop: 18, paddingHorizontal: 10 },
   name: { marginTop: 8 },
-  status: { alignSelf: "stretch", marginTop: "auto", paddingTop: 4, paddingHorizontal: 12, gap: 6 },
+  status: { alignSelf: "stretch", marginTop: "auto", paddingTop: 4, paddingHorizontal: 4, gap: 6 },
 });

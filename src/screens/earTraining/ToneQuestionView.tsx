@@ -47,6 +47,7 @@ export function ToneQuestionView({
 
   return (
     <Screen
+      isScrolledToEnd={answeredTone !== undefined}
       header={<ProgressHeader position={position} total={ROUND_QUESTION_COUNT} />}
       bottomPanel={
         answeredTone && (

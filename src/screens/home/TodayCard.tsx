@@ -6,7 +6,7 @@ import { CountUpNumber } from "../../components/CountUpNumber";
 import { Pictogram, type PictogramName } from "../../components/Icon";
 import { ProgressRing } from "../../components/ProgressRing";
 import { COLORS } from "../../constants/colors";
-import { useContentWidth, useIsSingleColumn } from "../../hooks/useContentWidth";
+import { useIsCompact, useIsSingleColumn } from "../../hooks/useLayout";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useAppSelector } from "../../store/hooks";
 import { selectCurrentStreak, selectTodayGoal, selectTodayTotal } from "../../store/selectors";
@@ -17,17 +17,19 @@ interface CounterProps {
   color: string;
   value: number;
   label: string;
+  size: number;
 }
 
-const NARROW_CONTENT_WIDTH = 330;
+/** From this many XP, both counters need a smaller size to fit side by side. */
+const LONG_TOTAL_XP = 10_000;
 
-function Counter({ icon, color, value, label }: CounterProps): ReactElement {
+function Counter({ icon, color, value, label, size }: CounterProps): ReactElement {
   const { formatNumber } = useTranslator();
   return (
     <View accessible aria-label={`${label}: ${formatNumber(value)}`} style={styles.counter}>
       <View style={styles.counterValue}>
-        <Pictogram name={icon} size={22} color={color} />
-        <CountUpNumber value={value} size={value >= 100_000 ? 23 : 30} />
+        <Pictogram name={icon} size={size * 0.72} color={color} />
+        <CountUpNumber value={value} size={size} />
       </View>
       <AppText variant="caption" color={COLORS.secondaryText}>
         {label}
@@ -39,17 +41,18 @@ function Counter({ icon, color, value, label }: CounterProps): ReactElement {
 export function TodayCard(): ReactElement {
   const { translate } = useTranslator();
   const isSingleColumn = useIsSingleColumn();
-  const isNarrow = useContentWidth() < NARROW_CONTENT_WIDTH;
+  const isCompact = useIsCompact();
   const xp = useAppSelector((state) => selectTodayTotal(state)?.xp ?? 0);
   const goal = useAppSelector(selectTodayGoal);
   const streak = useAppSelector(selectCurrentStreak);
   const totalXp = useAppSelector((state) => state.progress.xp.totalXp);
+  const counterSize = totalXp >= LONG_TOTAL_XP ? 22 : 30;
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard, !isSingleColumn && styles.row]}>
+    <Card style={[styles.card, isCompact && styles.compactCard, !isSingleColumn && styles.row]}>
       <ProgressRing
         fraction={xp / goal}
-        size={isNarrow ? 90 : 100}
-        strokeWidth={isNarrow ? 7 : 9}
+        size={isCompact ? 90 : 100}
+        strokeWidth={isCompact ? 7 : 9}
         color={xp >= goal ? COLORS.success : COLORS.accent}
         label={translate("home.goalLabel", { xp, goal })}
       >
@@ -67,12 +70,14 @@ export function TodayCard(): ReactElement {
         <View style={styles.counters}>
           <Counter
             icon="fire"
+            size={counterSize}
             color={streak > 0 ? COLORS.streak : COLORS.dimText}
             value={streak}
             label={translate("stats.dayStreak")}
           />
           <Counter
             icon="lightning-bolt"
+            size={counterSize}
             color={COLORS.xp}
             value={totalXp}
             label={translate("stats.totalXp")}
@@ -86,7 +91,7 @@ export function TodayCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: 18, padding: 16 },
-  narrowCard: { gap: 12, padding: 12 },
+  compactCard: { gap: 12, padding: 12 },
   row: { flexDirection: "row" },
   goal: { fontSize: 11, marginTop: -3 },
   details: { alignSelf: "stretch", justifyContent: "center", gap: 12 },

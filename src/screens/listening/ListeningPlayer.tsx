@@ -85,14 +85,8 @@ export function ListeningPlayer({
         </>
       }
     >
-      <PhraseCardFrame
-        key={phrase.id}
-        phrase={phrase}
-        caption={title}
-        footer={
-          <Notice {...STATUS_STYLES[status]} text={translate(`listening.status.${status}`)} />
-        }
-      >
+      <Notice {...STATUS_STYLES[status]} text={translate(`listening.status.${status}`)} />
+      <PhraseCardFrame key={phrase.id} phrase={phrase} caption={title}>
         <PhraseColumns hanzi={phrase.hanzi} jyutping={phrase.jyutping} />
         <PhraseTranslation phrase={phrase} />
       </PhraseCardFrame>

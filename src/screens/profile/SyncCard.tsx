@@ -33,7 +33,7 @@ export function SyncCard(): ReactElement {
         icon="account-key"
         color={COLORS.streak}
         title={translate("sync.expiredTitle")}
-        subtitle={translate("sync.expiredMessage")}
+        subtitle={translate("sync.progressSafe")}
         isHighlighted
         onPress={() => navigation.navigate("SignIn")}
       />
@@ -43,6 +43,7 @@ export function SyncCard(): ReactElement {
   const idleState = pendingCount > 0 ? "pending" : "synced";
   const syncState = status === "idle" ? idleState : status;
   const details = [
+    (status === "offline" || status === "failed") && translate("sync.progressSafe"),
     pendingCount > 0 &&
       syncState !== "pending" &&
       translate("sync.pending", { count: pendingCount }),

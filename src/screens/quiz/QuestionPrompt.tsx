@@ -8,7 +8,7 @@ import { PromptCard } from "../../components/PromptCard";
 import { RomanizedText } from "../../components/RomanizedText";
 import type { Phrase } from "../../domain/content";
 import type { QuestionType } from "../../domain/quiz";
-import { useContentWidth } from "../../hooks/useContentWidth";
+import { useContentWidth } from "../../hooks/useLayout";
 import { useAutoplay } from "../../hooks/useSpeaker";
 import { useTranslator } from "../../hooks/useTranslator";
 

@@ -11,7 +11,7 @@ import {
   type GradeName,
   type ReviewItem,
 } from "../../domain/scheduler";
-import { useIsSingleColumn } from "../../hooks/useContentWidth";
+import { useIsSingleColumn } from "../../hooks/useLayout";
 import { useTranslator } from "../../hooks/useTranslator";
 
 const GRADE_COLORS: Record<GradeName, string> = {

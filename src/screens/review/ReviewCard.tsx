@@ -13,6 +13,7 @@ import { COLORS } from "../../constants/colors";
 import type { Phrase } from "../../domain/content";
 import type { Grade, ReviewItem } from "../../domain/scheduler";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsCompact } from "../../hooks/useLayout";
 import { useLessonLabels } from "../../hooks/useLessonLabels";
 import { useAutoplay } from "../../hooks/useSpeaker";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -31,6 +32,7 @@ interface ReviewCardProps {
 function CardFace({ phrase, isRevealed }: { phrase: Phrase; isRevealed: boolean }): ReactElement {
   const { language, translate } = useTranslator();
   const { categoryName } = useLessonLabels()(phrase);
+  const isCompact = useIsCompact();
   const isMuted = useAppSelector(selectIsMuted);
   const { reviewDirection, isAutoplayEnabled } = useAppSelector((state) => state.settings);
   const direction = reviewDirection === "listen" && isMuted ? "read" : reviewDirection;
@@ -53,7 +55,7 @@ function CardFace({ phrase, isRevealed }: { phrase: Phrase; isRevealed: boolean 
       )}
       {!isRevealed && direction === "speak" && <PhraseTranslation phrase={phrase} />}
       <View style={styles.separator} />
-      <View style={styles.answer}>
+      <View style={[styles.answer, !isCompact && styles.reservedAnswer]}>
         {isRevealed && <PhraseTranslation phrase={phrase} />}
         <AppText variant="detail" color={COLORS.secondaryText} isCentered>
           {isRevealed ? phrase.note?.[language] : translate(`review.prompt.${direction}`)}
@@ -72,13 +74,15 @@ export function ReviewCard({
 }: ReviewCardProps): ReactElement {
   const { translate } = useTranslator();
   const phrase = useAppSelector((state) => state.library.phrasesById[item.phraseId]);
+  const isCompact = useIsCompact();
   const [isRevealed, setIsRevealed] = useState(false);
   if (!phrase) return <MissingContent />;
   return (
     <Screen
+      isScrolledToEnd={isRevealed}
       header={<ProgressHeader position={position} total={total} action={undoButton} />}
       footer={
-        <View style={styles.footer}>
+        <View style={!isCompact && styles.reservedFooter}>
           {isRevealed ? (
             <GradeButtons item={item} onGrade={onGrade} />
           ) : (
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 8,
     backgroundColor: COLORS.border,
   },
-  answer: { minHeight: 84, gap: 12, paddingHorizontal: 8 },
-  footer: { minHeight: 89, justifyContent: "flex-end" },
+  answer: { gap: 12, paddingHorizontal: 8 },
+  reservedAnswer: { minHeight: 84 },
+  reservedFooter: { minHeight: 89, justifyContent: "flex-end" },
 });

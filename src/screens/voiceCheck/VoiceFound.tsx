@@ -1,13 +1,15 @@
 import { useEffect, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { Header } from "../../components/Header";
 import { Notice } from "../../components/Notice";
 import { PhraseColumns } from "../../components/PhraseColumns";
+import { Screen } from "../../components/Screen";
 import { Introduction } from "../../components/StateMessage";
 import { COLORS } from "../../constants/colors";
-import { RADII, SPACING } from "../../constants/layout";
+import { RADII } from "../../constants/layout";
 import { VOICE_SAMPLE, type Voice } from "../../domain/voices";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useAppDispatch } from "../../store/hooks";
@@ -28,7 +30,15 @@ export function VoiceFound({ voice, onConfirm, onReject }: VoiceFoundProps): Rea
   }, [dispatch, voice]);
 
   return (
-    <>
+    <Screen
+      header={<Header title={translate("voiceCheck.title")} />}
+      footer={
+        <>
+          <Button label={translate("voiceCheck.confirm")} onPress={() => onConfirm(voice)} />
+          <Button variant="plain" label={translate("voiceCheck.reject")} onPress={onReject} />
+        </>
+      }
+    >
       <Introduction
         icon="account-voice"
         color={COLORS.success}
@@ -48,11 +58,7 @@ export function VoiceFound({ voice, onConfirm, onReject }: VoiceFoundProps): Rea
         />
       </Card>
       <Notice text={translate("voiceCheck.volumeHint")} />
-      <View style={styles.actions}>
-        <Button label={translate("voiceCheck.confirm")} onPress={() => onConfirm(voice)} />
-        <Button variant="plain" label={translate("voiceCheck.reject")} onPress={onReject} />
-      </View>
-    </>
+    </Screen>
   );
 }
 
@@ -65,5 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.phraseCard,
     backgroundColor: COLORS.phraseCard,
   },
-  actions: { marginTop: "auto", gap: SPACING.gap },
 });

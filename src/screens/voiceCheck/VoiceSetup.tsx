@@ -2,11 +2,12 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SectionLabel } from "../../components/AppText";
 import { Button } from "../../components/Button";
+import { Header } from "../../components/Header";
 import { ErrorNotice } from "../../components/Notice";
 import { RadioRow } from "../../components/RadioRow";
+import { Screen } from "../../components/Screen";
 import { Introduction } from "../../components/StateMessage";
 import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/layout";
 import { VOICE_SAMPLE, type Voice } from "../../domain/voices";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -66,7 +67,25 @@ export function VoiceSetup({
   const { translate } = useTranslator();
   const voices = useAppSelector((state) => state.voice.voices) ?? [];
   return (
-    <>
+    <Screen
+      header={<Header title={translate("voiceCheck.title")} />}
+      footer={
+        <>
+          <Button
+            icon="settings"
+            label={translate("voiceCheck.openSettings")}
+            onPress={() => dispatch(openVoiceSettings())}
+          />
+          <Button
+            variant="secondary"
+            icon="refresh-cw"
+            label={translate("voiceCheck.recheck")}
+            onPress={onRecheck}
+          />
+          <Button variant="plain" label={translate("common.skip")} onPress={onSkip} />
+        </>
+      }
+    >
       {voices.length > 1 && <VoicePicker voices={voices} onConfirm={onConfirm} />}
       <Introduction
         icon="volume-off"
@@ -76,25 +95,10 @@ export function VoiceSetup({
       />
       {isRecheckFailed && <ErrorNotice text={translate("voiceCheck.stillMissing")} />}
       <DownloadSteps />
-      <View style={styles.actions}>
-        <Button
-          icon="settings"
-          label={translate("voiceCheck.openSettings")}
-          onPress={() => dispatch(openVoiceSettings())}
-        />
-        <Button
-          variant="secondary"
-          icon="refresh-cw"
-          label={translate("voiceCheck.recheck")}
-          onPress={onRecheck}
-        />
-        <Button variant="plain" label={translate("common.skip")} onPress={onSkip} />
-      </View>
-    </>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   separator: { height: 1, marginVertical: 12, backgroundColor: COLORS.border },
-  actions: { marginTop: "auto", gap: SPACING.gap },
 });
