@@ -1,7 +1,6 @@
 import { render } from "@testing-library/react-native";
 import { Pressable, Text, View } from "react-native";
-import type { Leaderboard, Profile } from "../../src/api/types";
-import { LANGUAGES, type Category } from "../../src/domain/content";
+import { LANGUAGES } from "../../src/domain/content";
 import { createLessonSession } from "../../src/domain/lessonSession";
 import type { StackParamList, TabParamList } from "../../src/navigation/routes";
 import { saveSession } from "../../src/store/lessonThunks";

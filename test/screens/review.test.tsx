@@ -3,15 +3,8 @@ import { saveReviewItems } from "../../src/db/reviewItems";
 import { GUEST_USER_ID } from "../../src/domain/account";
 import { GRADES, type GradeName } from "../../src/domain/scheduler";
 import { completeLesson, reviewCards } from "../storeActions";
-import {
-  getTranslator,
-  listAnnouncements,
-  listSpokenTexts,
-  setAppState,
-  skipTime,
-  startApp,
-  translate,
-} from "./helpers/app";
+import { completeLessons } from "./helpers/account";
+import { listAnnouncements, listSpokenTexts, startApp, translate } from "./helpers/app";
 import {
   getButton,
   getHeading,
@@ -19,70 +12,22 @@ import {
   getPosition,
   getValue,
   listButtons,
-  openProfileRow,
   pressButton,
   pressTwice,
 } from "./helpers/controls";
 import {
   countRows,
   finishLessonYesterday,
+  getCaughtUpText,
   getDisplayedPhrase,
-  getLessonTitle,
   getTranslation,
   gradeCards,
-  GREETINGS,
   loadReviewItem,
   PHRASES,
   startAppInReview,
 } from "./helpers/learning";
 
 const getGradeButton = (grade: GradeName) => getButton(`review.grade.${grade}`);
-
-function getCaughtUpText(date: string) {
-  return `${translate("review.caughtUp")} · ${translate("review.nextDue", { date })}`;
-}
-
-describe("Home", () => {
-  test("a new learner has Start review disabled, with a hint", async () => {
-    await startApp();
-    expect(getButton("home.startReview")).toBeDisabled();
-    expect(getMessage("home.noReviewsYet")).toBeOnTheScreen();
-  });
-
-  test("with nothing due it says All caught up and when the next review is", async () => {
-    await startApp({ prepare: (store) => completeLesson(store) });
-    expect(getButton("home.startReview")).toBeDisabled();
-    expect(screen.getByText(getCaughtUpText(translate("common.tomorrow")))).toBeOnTheScreen();
-  });
-
-  test("a finished lesson shows in the goal ring, the category tile and Continue lesson", async () => {
-    await startApp({ prepare: (store) => completeLesson(store, { score: 3 }) });
-    const tile = { name: GREETINGS.names.en, percent: "25%" };
-    expect(
-      screen.getByLabelText(translate("home.goalLabel", { xp: 16, goal: 20 })),
-    ).toBeOnTheScreen();
-    expect(getButton("categories.tileLabel", tile)).toBeOnTheScreen();
-    expect(getButton("home.continueLesson")).toHaveTextContent(getLessonTitle(1), { exact: false });
-  });
-
-  test("it refreshes when the app returns to the foreground", async () => {
-    const device = await startApp({ prepare: (store) => completeLesson(store) });
-    await setAppState("background");
-    device.advanceDays(1);
-    await setAppState("active");
-    expect(getButton("home.dueCount", { count: 10 })).toBeEnabled();
-  });
-
-  test("it refreshes when midnight passes while it is open", async () => {
-    const device = await startApp({ prepare: (store) => completeLesson(store) });
-    device.moment.now = new Date("2027-01-14T00:00:01+08:00");
-    await skipTime(60_000);
-    expect(getButton("home.dueCount", { count: 10 })).toBeEnabled();
-    expect(
-      screen.getByLabelText(translate("home.goalLabel", { xp: 0, goal: 20 })),
-    ).toBeOnTheScreen();
-  });
-});
 
 describe("review", () => {
   test("Show answer reveals and announces the meaning, and offers the grades", async () => {
@@ -156,6 +101,27 @@ describe("review", () => {
     expect(getHeading("badges.fish-ball")).toBeOnTheScreen();
     await pressButton("common.continue");
     expect(getButton("home.startReview")).toBeDisabled();
+  });
+
+  test("a session holds 50 cards, and its summary offers the rest", async () => {
+    await startAppInReview({
+      async prepare(store, device) {
+        await completeLessons(store, [5, 5, 5, 5]);
+        await completeLesson(store, { categoryId: "numbers", lessonIndex: 0 });
+        await completeLesson(store, { categoryId: "numbers", lessonIndex: 1 });
+        device.advanceDays(1);
+      },
+    });
+    await gradeCards(50);
+    await pressButton("review.reviewMore", { count: 10 });
+    expect(getPosition(1, 10)).toBeOnTheScreen();
+  });
+
+  test("it says All caught up if nothing is due any more when it opens", async () => {
+    const device = await startApp({ prepare: finishLessonYesterday });
+    device.advanceDays(-1);
+    await pressButton("home.startReview");
+    expect(getHeading("review.caughtUp")).toBeOnTheScreen();
   });
 
   test("leaving early keeps the grades given so far", async () => {
@@ -237,41 +203,5 @@ describe("review direction", () => {
     expect(listSpokenTexts(device)).toEqual([]);
     await pressButton("review.reveal");
     expect(listSpokenTexts(device)).toEqual([getDisplayedPhrase().hanzi]);
-  });
-});
-
-describe("progress charts", () => {
-  const getForecastBar = (date: string, count: number) =>
-    screen.getByLabelText(
-      `${getTranslator().formatDate(date, "long")}: ${translate("home.dueCount", { count })}`,
-    );
-  const getCalendar = (metCount: number, partialCount: number) =>
-    screen.getByLabelText(translate("progress.calendarSummary", { metCount, partialCount }));
-  const getStage = (stage: "new" | "learning" | "known", count: number) =>
-    screen.getByText(`${translate(`progress.stage.${stage}`)}: ${count}`);
-
-  test("each chart has a text equivalent", async () => {
-    await startApp({
-      async prepare(store, device) {
-        await finishLessonYesterday(store, device);
-        await completeLesson(store, { lessonIndex: 1, score: 2 });
-      },
-    });
-    await openProfileRow("progress.title");
-
-    expect(getCalendar(1, 1)).toBeOnTheScreen();
-    expect(getStage("new", 10)).toBeOnTheScreen();
-    expect(getStage("learning", 10)).toBeOnTheScreen();
-    expect(getStage("known", 0)).toBeOnTheScreen();
-    expect(getForecastBar("2027-01-13", 10)).toBeOnTheScreen();
-    expect(getForecastBar("2027-01-14", 10)).toBeOnTheScreen();
-    expect(getForecastBar("2027-01-19", 0)).toBeOnTheScreen();
-  });
-
-  test("a new learner without a voice sees empty charts and a hint", async () => {
-    await startApp({ hasVoice: false });
-    await openProfileRow("progress.title");
-    expect(getCalendar(0, 0)).toBeOnTheScreen();
-    expect(getMessage("home.noReviewsYet")).toBeOnTheScreen();
   });
 });

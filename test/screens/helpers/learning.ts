@@ -153,3 +153,7 @@ export async function gradeCards(cardCount: number, grade: GradeName = "good") {
     await pressControl(translate(`review.grade.${grade}`));
   }
 }
+
+export function getCaughtUpText(date: string) {
+  return `${translate("review.caughtUp")} · ${translate("review.nextDue", { date })}`;
+}

@@ -8,7 +8,7 @@ import { getTranslation } from "./learning";
 /** Returns the row that shows both the characters and the translation of `phrase`, or null. */
 export function queryPhraseRow(phrase: Phrase) {
   const rows = screen.queryAllByRole("button", { name: phrase.hanzi });
-  return rows.find((row) => within(row).queryByText(getTranslation(phrase))) ?? null;
+  return rows.find((row) => within(row).queryAllByText(getTranslation(phrase)).length > 0) ?? null;
 }
 
 export const pressPhraseRow = (phrase: Phrase) => pressElement(queryPhraseRow(phrase)!);
