@@ -23,7 +23,7 @@ export interface TestDeviceOptions {
   seed?: number;
 }
 
-export function createMemoryStorage(): KeyValueStorage {
+function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getItem: async (key) => values.get(key) ?? null,
@@ -32,7 +32,7 @@ export function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-export function createMemoryTokenStorage(): TokenStorage {
+function createMemoryTokenStorage(): TokenStorage {
   let storedTokens: StoredTokens | null = null;
   return {
     loadTokens: async () => storedTokens,

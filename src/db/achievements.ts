@@ -5,7 +5,7 @@ import {
 } from "../domain/achievements";
 import type { Sql } from "./database";
 
-export const ACHIEVEMENT_COLUMNS = "achievement_id AS achievementId, unlocked_at AS unlockedAt";
+const ACHIEVEMENT_COLUMNS = "achievement_id AS achievementId, unlocked_at AS unlockedAt";
 
 export function loadAchievements(sql: Sql, userId: string): Promise<UserAchievement[]> {
   return sql.getAllAsync<UserAchievement>(

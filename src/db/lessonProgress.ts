@@ -2,7 +2,7 @@ import { getLessonKey, type CompletedLessons, type LessonProgress } from "../dom
 import type { Sql } from "./database";
 import { QUEUE_ROW } from "./localChanges";
 
-export const LESSON_PROGRESS_COLUMNS = `category_id AS categoryId, lesson_index AS lessonIndex,
+const LESSON_PROGRESS_COLUMNS = `category_id AS categoryId, lesson_index AS lessonIndex,
   best_score AS bestScore, completed_at AS completedAt`;
 
 export async function loadCompletedLessons(sql: Sql, userId: string): Promise<CompletedLessons> {

@@ -1,5 +1,5 @@
-export const MIN_DISPLAY_NAME_LENGTH = 3;
-export const MAX_DISPLAY_NAME_LENGTH = 20;
+const MIN_DISPLAY_NAME_LENGTH = 3;
+const MAX_DISPLAY_NAME_LENGTH = 20;
 
 export type DisplayNameProblem = "tooShort" | "tooLong" | "invalidCharacter";
 

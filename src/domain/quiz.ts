@@ -8,7 +8,7 @@ export const QUESTION_TYPES = [
   "jyutpingToCharacters",
 ] as const;
 export const QUESTION_COUNT = 5;
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 

@@ -4,7 +4,7 @@ import { getLocalDate, type LocalDate, type Moment } from "./dates";
 export const XP_AMOUNTS = { lesson: 10, quiz_correct: 2, perfect_quiz: 5, review: 1 } as const;
 export const DAILY_GOALS = [20, 50, 100] as const;
 export const DAILY_REVIEW_XP_CAP = 100;
-export const DAILY_XP_CAP = 3000;
+const DAILY_XP_CAP = 3000;
 
 /** Changing this value would award every completed lesson's XP again. */
 const LESSON_EVENT_NAMESPACE = "6f1c7a52-3b0e-4d8f-9a47-c2e5b81d0f36";

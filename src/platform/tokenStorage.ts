@@ -1,7 +1,7 @@
 import * as SecureStore from "expo-secure-store";
 import type { TokenStorage } from "../api/authSession";
 
-export type { StoredTokens, TokenStorage } from "../api/authSession";
+export type { TokenStorage } from "../api/authSession";
 
 const TOKENS_KEY = "tokens";
 

@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { GUEST_ACCOUNT, type Account } from "../domain/account";
 
-export { GUEST_USER_ID } from "../domain/account";
-
 export const accountSlice = createSlice({
   name: "account",
   initialState: GUEST_ACCOUNT,

@@ -8,7 +8,7 @@ import type { AppDispatch, RootState } from "./store";
 import { refreshSyncState, SYNC_DELAY_MS } from "./syncThunks";
 
 /** Longer than a card takes, so that a review is usually one push. */
-export const REVIEW_SYNC_DELAY_MS = 15_000;
+const REVIEW_SYNC_DELAY_MS = 15_000;
 
 const isReviewStep = isAnyOf(recordGrade, removeLastGrade);
 // `setDueSummary` follows the reset of a phrase and the end of a review.

@@ -45,10 +45,10 @@ function splitCompound(index: TextIndex, word: string): string[] {
   return [word];
 }
 
-function getScope(document: TextDocument, queryKey: string, tokenCount: number): number {
-  if (document.key === queryKey) return SCOPE.whole;
-  if (!document.hasCjk && document.wordCount === tokenCount) return SCOPE.allWords;
-  return document.key.includes(queryKey) ? SCOPE.contiguous : SCOPE.scattered;
+function getScope(indexedText: TextDocument, queryKey: string, tokenCount: number): number {
+  if (indexedText.key === queryKey) return SCOPE.whole;
+  if (!indexedText.hasCjk && indexedText.wordCount === tokenCount) return SCOPE.allWords;
+  return indexedText.key.includes(queryKey) ? SCOPE.contiguous : SCOPE.scattered;
 }
 
 function matchAllTokens(
@@ -75,12 +75,12 @@ function matchAllTokens(
         matchedTokenCounts[documentIndex]++;
         penalties[documentIndex] += penalty;
         if (tokenIndex < tokens.length - 1) continue;
-        const document = index.documents[documentIndex];
-        const scope = getScope(document, queryKey, tokens.length);
+        const indexedText = index.documents[documentIndex];
+        const scope = getScope(indexedText, queryKey, tokens.length);
         recordScore(
           scores,
-          document.phraseIndex,
-          scope + document.penalty + penalties[documentIndex],
+          indexedText.phraseIndex,
+          scope + indexedText.penalty + penalties[documentIndex],
         );
       }
     }
