@@ -53,7 +53,7 @@ export function AnswerPanel({
         <View style={styles.text}>
           <View style={styles.verdict}>
             <ControlIcon name={isCorrect ? "check-circle" : "x-circle"} color={color} />
-            <AppText variant="heading" color={color}>
+            <AppText variant="heading" color={color} style={styles.verdictText}>
               {verdict}
             </AppText>
           </View>
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: 3 },
   verdict: { flexDirection: "row", alignItems: "center", gap: 8 },
+  verdictText: { flexShrink: 1 },
 });

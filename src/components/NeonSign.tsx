@@ -30,6 +30,8 @@ const styles = StyleSheet.create({
   },
   characters: {
     textShadowColor: COLORS.accent,
+    // iOS draws a text shadow only if it has an offset.
+    textShadowOffset: { width: 0, height: 0 },
     textShadowRadius: 22,
   },
 });

@@ -40,7 +40,7 @@ export function RevealRomanizationButton({ onPress }: { onPress(): void }): Reac
   return (
     <Touchable onPress={onPress} style={styles.reveal}>
       <ControlIcon name="eye" size={16} color={COLORS.secondaryText} />
-      <AppText variant="detail" weight={500} color={COLORS.secondaryText}>
+      <AppText variant="detail" weight={500} color={COLORS.secondaryText} style={styles.label}>
         {translate("phrase.showJyutping")}
       </AppText>
     </Touchable>
@@ -60,4 +60,5 @@ export function ConcealableRomanizedText(props: RomanizedTextProps): ReactElemen
 const styles = StyleSheet.create({
   text: { fontFamily: INTER_FAMILIES[600] },
   reveal: { flexDirection: "row", alignItems: "center", gap: 8 },
+  label: { flexShrink: 1 },
 });

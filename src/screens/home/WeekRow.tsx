@@ -55,8 +55,9 @@ export function WeekRow(): ReactElement {
 const styles = StyleSheet.create({
   week: { flexDirection: "row", justifyContent: "space-between", gap: 2 },
   day: {
-    flex: 1,
-    maxWidth: 25,
+    // With flex and maxWidth, Yoga collapses the row when only the bordered day reaches the limit.
+    width: 25,
+    flexShrink: 1,
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
