@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Button } from "../components/Button";
 import { DialogCard } from "../components/Dialog";
 import { useAnnouncement } from "../hooks/useAnnouncement";
@@ -12,6 +12,17 @@ export function SaveErrorProvider({ children }: { children: ReactNode }): ReactE
   const [saveError, setSaveError] = useState<SaveError | null>(null);
   useAnnouncement(saveError && translate("saveError.title"));
 
+  useEffect(() => {
+    if (!saveError) return;
+    Keyboard.dismiss();
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setSaveError(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [saveError]);
+
   function retrySave(): void {
     setSaveError(null);
     void saveError?.retry();
@@ -19,7 +30,8 @@ export function SaveErrorProvider({ children }: { children: ReactNode }): ReactE
 
   return (
     <SaveErrorContext value={setSaveError}>
-      <View style={styles.content} aria-hidden={saveError !== null}>
+      {/* If this view were flattened, changing aria-hidden would detach every native screen. */}
+      <View collapsable={false} style={styles.content} aria-hidden={saveError !== null}>
         {children}
       </View>
       {saveError && (
