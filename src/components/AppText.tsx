@@ -23,6 +23,9 @@ interface SizedTextProps extends TextProps {
   color?: string;
 }
 
+/** Larger characters are sized to fit the screen, and already exceed body text at 200%. */
+const MAX_SCALABLE_SIZE = 30;
+
 /** Interface text, in the font of the interface language. */
 export function AppText({
   variant = "body",
@@ -63,14 +66,15 @@ export function CantoneseText({
   return (
     <Text
       accessibilityLanguage="zh-HK"
-      maxFontSizeMultiplier={size > 30 ? 1.2 : 1.6}
+      allowFontScaling={size <= MAX_SCALABLE_SIZE}
+      maxFontSizeMultiplier={1.6}
       {...textProps}
       style={[styles.cantonese, { fontSize: size, lineHeight: size * 1.36, color }, style]}
     />
   );
 }
 
-/** Large numbers and the wordmark. */
+/** Large numbers and the wordmark. They sit in rings and tiles, so their size is fixed. */
 export function DisplayText({
   size,
   color = COLORS.text,
@@ -79,7 +83,7 @@ export function DisplayText({
 }: SizedTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={1.2}
+      allowFontScaling={false}
       {...textProps}
       style={[styles.display, { fontSize: size, lineHeight: size * 1.15, color }, style]}
     />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { Button } from "../components/Button";
 import { normalizeEmail } from "../domain/signIn";
 import { useTranslator } from "../hooks/useTranslator";
@@ -15,6 +16,8 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   const expiredSessionEmail = useAppSelector((state) => state.account.email);
 
   async function sendCode(email: string): Promise<void> {
+    // The next screen avoids the keyboard only if the keyboard opens after it has mounted.
+    Keyboard.dismiss();
     await dispatch(requestSignInCode(email));
     if (navigation.isFocused()) navigation.navigate("SignInCode", { email: normalizeEmail(email) });
   }
