@@ -21,8 +21,6 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
-    // expo-font imports expo-asset without declaring it, and npm may install it inside expo.
-    modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
     setupFilesAfterEnv: ["<rootDir>/test/setupPhone.ts"],
   };
 }
