@@ -25,9 +25,9 @@ test("first lesson and review", async ({ offlineDevice: device }) => {
   await startAsGuest(device);
   await openCategory(device);
   await captureScreen(device, "category-new", getLessonRow(device, 1));
-  await getLessonRow(device, 2).click();
+  await device.tapControl(getLessonRow(device, 2));
   await captureToast(device, "toast-lesson-locked");
-  await getLessonRow(device, 1).click();
+  await device.tapControl(getLessonRow(device, 1));
   await captureScreen(device, "lesson", device.getButton("common.next"));
   await viewCards(device, FIRST_LESSON);
 
@@ -35,7 +35,7 @@ test("first lesson and review", async ({ offlineDevice: device }) => {
     const question = await readQuestion(device, FIRST_LESSON, position);
     await captureScreen(device, QUESTION_NAMES[question.type], question.correctOption);
     const verdict = position % 2 === 1 ? "correct" : "incorrect";
-    await question[`${verdict}Option`].click();
+    await device.tapControl(question[`${verdict}Option`]);
     if (position <= 2) {
       await captureScreen(device, `quiz-${verdict}`, device.getMessage(`quiz.${verdict}`));
     }

@@ -60,7 +60,7 @@ test("faults", async ({ offlineDevice: device }) => {
   await startAsGuest(device);
   await device.launchApp({ voices: "failing" });
   await openCategory(device);
-  await getLessonRow(device, 1).click();
+  await device.tapControl(getLessonRow(device, 1));
   await device.tapButton("phrase.play");
   await captureToast(device, "toast-audio-unavailable");
   await device.setStorageMode("failing");

@@ -18,7 +18,7 @@ test("search and phrase detail", async ({ offlineDevice: device }) => {
   await device.tapButton("phrase.addBookmark");
   await captureScreen(device, "phrase", device.getButton("phrase.removeBookmark"));
   const [character] = FIRST_PHRASE.hanzi;
-  await device.getByRole("button", character).click();
+  await device.tapControl(device.getByRole("button", character));
   const sheetTitle = device.getMessage("phraseDetail.otherPhrases", { character });
   await captureScreen(device, "phrase-character-sheet", sheetTitle);
   await goBack(device, "common.close");
@@ -84,7 +84,7 @@ test("phrasebook and sounds", async ({ offlineDevice: device }) => {
   await captureScreen(device, "ear-training-question", device.getMessage("earTraining.prompt"));
   for (let position = 1; position <= ROUND_QUESTION_COUNT; position++) {
     await getPosition(device, position, ROUND_QUESTION_COUNT).waitFor();
-    await device.page.getByTestId("answer-option").first().click();
+    await device.tapControl(device.page.getByTestId("answer-option").first());
     const hint = device.getMessage("earTraining.compareHint");
     if (position === 1) await captureScreen(device, "ear-training-answer", hint);
     await device.tapButton("common.continue");

@@ -156,13 +156,20 @@ export class Device {
     return this.getByLabel(`${this.translate(key)}: ${text}`);
   }
 
+  /** Waits for transitions first, because a control that moves under the pointer gets no click. */
+  async tapControl(control: Locator) {
+    await control.waitFor();
+    await this.waitForIdle();
+    await control.click();
+  }
+
   async tapButton(key: MessageKey, parameters?: MessageParameters) {
-    await this.getButton(key, parameters).click();
+    await this.tapControl(this.getButton(key, parameters));
   }
 
   /** Taps a card or row whose name begins with `text`. */
   async tapRow(text: string, role: Role = "button") {
-    await this.getByRole(role, matchPrefix(text)).click();
+    await this.tapControl(this.getByRole(role, matchPrefix(text)));
   }
 
   async openRow(key: MessageKey) {
@@ -170,7 +177,7 @@ export class Device {
   }
 
   async openTab(name: "home" | "categories" | "leaderboard" | "profile") {
-    await this.getByRole("tab", this.translate(`tabs.${name}`)).click();
+    await this.tapControl(this.getByRole("tab", this.translate(`tabs.${name}`)));
   }
 
   async fillField(key: MessageKey, text: string) {

@@ -28,6 +28,7 @@ function createDevice(page: Page, locale: string | undefined, apiUrl: string) {
 
 export const test = baseTest.extend<TestFixtures, { workerServer: ApiServer }>({
   workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, provide) => {
       const server = await startApiServer();
       await provide(server);

@@ -88,7 +88,7 @@ export async function answerQuestion(
   isCorrect: boolean,
 ) {
   const { phrase, correctOption, incorrectOption } = await readQuestion(device, lesson, position);
-  await (isCorrect ? correctOption : incorrectOption).click();
+  await device.tapControl(isCorrect ? correctOption : incorrectOption);
   await device.getMessage(isCorrect ? "quiz.correct" : "quiz.incorrect").waitFor();
   await device.tapButton("common.continue");
   return phrase;
@@ -96,7 +96,7 @@ export async function answerQuestion(
 
 /** Goes from the category to the quiz summary. */
 export async function takeLesson(device: Device, lesson: Lesson, score = QUESTION_COUNT) {
-  await getLessonRow(device, lesson.lessonIndex + 1).click();
+  await device.tapControl(getLessonRow(device, lesson.lessonIndex + 1));
   await viewCards(device, lesson);
   for (let position = 1; position <= QUESTION_COUNT; position++) {
     await answerQuestion(device, lesson, position, position <= score);

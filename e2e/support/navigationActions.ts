@@ -22,7 +22,7 @@ export async function typeQuery(device: Device, query: string) {
 /** Goes from Search to the detail of `phrase`. */
 export async function openSearchResult(device: Device, phrase: Phrase) {
   await typeQuery(device, phrase.hanzi);
-  await getPhraseRow(device, phrase).click();
+  await device.tapControl(getPhraseRow(device, phrase));
   await device.getMessage("phraseDetail.reviewStatus").waitFor();
 }
 

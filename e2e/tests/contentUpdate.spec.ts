@@ -12,6 +12,7 @@ import { getPhraseRow, goBack } from "../support/navigationActions";
 
 /** Publishing cannot be undone, so this file does not use the worker's server. */
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
   async server({}, provide) {
     const server = await startApiServer();
     await provide(server);

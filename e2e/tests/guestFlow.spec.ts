@@ -43,7 +43,7 @@ test("a guest learns a lesson without the API and reviews it the next day", asyn
   });
 
   await test.step("a card shows characters, Jyutping and meaning", async () => {
-    await getLessonRow(device, 1).click();
+    await device.tapControl(getLessonRow(device, 1));
     for (const syllable of FIRST_PHRASE.jyutping.split(" ")) {
       await expect(device.getByLabel(FIRST_PHRASE.hanzi)).toContainText(syllable);
     }

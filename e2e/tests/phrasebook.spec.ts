@@ -31,7 +31,7 @@ test.describe("search", () => {
     await openSearchResult(device, LOCKED_PHRASE);
     await device.launchApp();
     await device.tapButton("search.title");
-    await device.getByRole("button", LOCKED_PHRASE.hanzi).click();
+    await device.tapControl(device.getByRole("button", LOCKED_PHRASE.hanzi));
     await expect(getPhraseRow(device, LOCKED_PHRASE)).toBeVisible();
   });
 });
@@ -55,9 +55,9 @@ test.describe("phrase detail", () => {
     const [character] = FIRST_PHRASE.hanzi;
     const phrases = findPhrasesWithCharacter(LIBRARY, character);
     const otherPhrase = phrases.find((phrase) => phrase !== FIRST_PHRASE)!;
-    await device.getByRole("button", character).click();
+    await device.tapControl(device.getByRole("button", character));
     await expect.poll(() => device.utterances.at(-1)?.text).toBe(character);
-    await getPhraseRow(device, otherPhrase).click();
+    await device.tapControl(getPhraseRow(device, otherPhrase));
     await expect(device.page.getByRole("dialog")).toBeHidden();
     await expect(device.getByText(otherPhrase.translations.en)).toBeVisible();
   });
@@ -92,7 +92,7 @@ test("a bookmark survives a restart, and removing it empties the list", async ({
   await device.launchApp();
   await device.openTab("categories");
   await device.openRow("phrasebook.bookmarks");
-  await getPhraseRow(device, FIRST_PHRASE).click();
+  await device.tapControl(getPhraseRow(device, FIRST_PHRASE));
   await device.tapButton("phrase.removeBookmark");
   await goBack(device);
   await expect(device.getMessage("phrasebook.noBookmarksTitle")).toBeVisible();
@@ -105,7 +105,7 @@ test("history lists studied phrases under their date and leads to their detail",
   await device.openTab("profile");
   await device.openRow("history.title");
   await expect(device.getMessage("common.yesterday")).toBeVisible();
-  await getPhraseRow(device, FIRST_PHRASE).click();
+  await device.tapControl(getPhraseRow(device, FIRST_PHRASE));
   await expect(device.getMessage("phraseDetail.reviewStatus")).toBeVisible();
   await expect(device.getByLabel(FIRST_PHRASE.hanzi)).toBeVisible();
 });
@@ -118,7 +118,7 @@ test("the phrasebook opens a phrase of a locked lesson and changes no progress",
   await device.tapButton("categories.browse");
   await getPhraseRow(device, FIRST_PHRASE).waitFor();
   await device.scrollTo("end");
-  await getPhraseRow(device, LOCKED_PHRASE).click();
+  await device.tapControl(getPhraseRow(device, LOCKED_PHRASE));
   await expect(device.getMessage("phraseDetail.notInReview")).toBeVisible();
 
   await goBack(device);

@@ -114,7 +114,7 @@ test.describe("with yesterday's lesson due", () => {
   test("autoplay speaks a card as it appears", async ({ offlineDevice: device }) => {
     await device.openTab("profile");
     const autoplaySwitch = device.getByRole("switch", device.translate("profile.autoplay"));
-    await autoplaySwitch.click();
+    await device.tapControl(autoplaySwitch);
     await expect(autoplaySwitch).toBeChecked();
     await openFromHome(device, "home.continueLesson");
     await expectUtterance(device, NEXT_PHRASE.hanzi);
