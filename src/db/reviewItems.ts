@@ -1,10 +1,16 @@
-import { MAX_REVIEW_SESSION_SIZE, UNGRADED_UPDATED_AT, type ReviewItem } from "../domain/scheduler";
+import type { Moment } from "../domain/dates";
+import {
+  getDueCutoff,
+  MAX_REVIEW_SESSION_SIZE,
+  UNGRADED_UPDATED_AT,
+  type ReviewItem,
+} from "../domain/scheduler";
 import type { Sql } from "./database";
 import { ADVANCE_UPDATED_AT, QUEUE_ROW } from "./localChanges";
 
 export interface DueSummary {
   dueCount: number;
-  /** The earliest `dueAt` in the future. */
+  /** The earliest `dueAt` after the current local date. */
   nextDueAt: string | null;
 }
 
@@ -27,11 +33,11 @@ export function loadReviewItems(
 }
 
 /** Returns the items of one review session, oldest due first. */
-export function loadDueItems(sql: Sql, userId: string, now: Date): Promise<ReviewItem[]> {
+export function loadDueItems(sql: Sql, userId: string, moment: Moment): Promise<ReviewItem[]> {
   return sql.getAllAsync<ReviewItem>(
     `SELECT ${REVIEW_ITEM_COLUMNS} FROM ${VISIBLE_REVIEW_ITEMS}
-     WHERE user_id = ? AND due_at <= ? ORDER BY due_at, phrase_id LIMIT ?`,
-    [userId, now.toISOString(), MAX_REVIEW_SESSION_SIZE],
+     WHERE user_id = ? AND due_at < ? ORDER BY due_at, phrase_id LIMIT ?`,
+    [userId, getDueCutoff(moment), MAX_REVIEW_SESSION_SIZE],
   );
 }
 
@@ -39,16 +45,16 @@ export function loadDueItems(sql: Sql, userId: string, now: Date): Promise<Revie
 export async function loadDueSummary(
   sql: Sql,
   userId: string,
-  now: Date,
+  moment: Moment,
   knownDueCount: number | null = null,
 ): Promise<DueSummary> {
   const [summary] = await sql.getAllAsync<DueSummary>(
     `SELECT
        coalesce(?3, (SELECT count(*) FROM ${VISIBLE_REVIEW_ITEMS}
-                     WHERE user_id = ?1 AND due_at <= ?2)) AS dueCount,
-       (SELECT due_at FROM ${VISIBLE_REVIEW_ITEMS} WHERE user_id = ?1 AND due_at > ?2
+                     WHERE user_id = ?1 AND due_at < ?2)) AS dueCount,
+       (SELECT due_at FROM ${VISIBLE_REVIEW_ITEMS} WHERE user_id = ?1 AND due_at >= ?2
         ORDER BY due_at LIMIT 1) AS nextDueAt`,
-    [userId, now.toISOString(), knownDueCount],
+    [userId, getDueCutoff(moment), knownDueCount],
   );
   return summary;
 }

@@ -33,6 +33,14 @@ function getDueAt(dayCount: number, { now, timeZone }: Moment): string {
   return getStartOfDate(dueDate, timeZone).toISOString();
 }
 
+/**
+ * An item is due if its `dueAt` is before this instant. The whole local date counts, because a
+ * `dueAt` from another time zone falls in the middle of it.
+ */
+export function getDueCutoff(moment: Moment): string {
+  return getDueAt(1, moment);
+}
+
 /** Rounds half up on the decimal product: 5 × 2.3 is 11.5, although the float is just below. */
 function scaleInterval(intervalDays: number, factor: number): number {
   return Math.round((intervalDays * Math.round(factor * 100)) / 100);

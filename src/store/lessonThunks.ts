@@ -6,6 +6,7 @@ import { getLessonKey } from "../domain/lessonProgress";
 import { listMistakeIds, scheduleLessonPhrases, type LessonSession } from "../domain/lessonSession";
 import type { Lesson } from "../domain/library";
 import { createQuiz } from "../domain/quiz";
+import { getDueCutoff } from "../domain/scheduler";
 import { createXpEvent, getLessonEventId, type DailyGoal, type XpEvent } from "../domain/xp";
 import { awardXp } from "./awardXp";
 import { setClock, toClockState } from "./clockSlice";
@@ -98,13 +99,13 @@ export function finishLesson(
       };
       const gradedDueItems = storedItems.filter(
         ({ phraseId, dueAt }) =>
-          new Date(dueAt) <= moment.now && changedItems.some((item) => item.phraseId === phraseId),
+          dueAt < getDueCutoff(moment) && changedItems.some((item) => item.phraseId === phraseId),
       );
       const dueCount = predictDueCount(getState(), clockState, gradedDueItems.length);
       return {
         lessonProgress: storedProgress,
         award: await awardXp(sql, { userId, events, library, completedLessons, moment }),
-        due: await loadDueSummary(sql, userId, moment.now, dueCount),
+        due: await loadDueSummary(sql, userId, moment, dueCount),
         newPhraseCount: phraseIds.length - storedItems.length,
       };
     });

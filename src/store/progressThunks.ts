@@ -21,7 +21,7 @@ export function refreshProgress(): AppThunk {
     const clockState = toClockState(moment);
     const snapshot = await database.transact(async (sql) => ({
       xp: await loadXpSummary(sql, userId, clockState.today),
-      due: await loadDueSummary(sql, userId, moment.now),
+      due: await loadDueSummary(sql, userId, moment),
       completedLessons: await loadCompletedLessons(sql, userId),
       sessions: (await loadLessonSessions(sql, userId)).filter((session) =>
         isSessionResumable(session, library),
@@ -63,7 +63,7 @@ export function resetPhraseProgress(phraseId: string): AppThunk {
     const moment = clock.getMoment();
     const due = await database.transact(async (sql) => {
       await saveReviewItems(sql, userId, [createResetItem(phraseId, moment)]);
-      return loadDueSummary(sql, userId, moment.now);
+      return loadDueSummary(sql, userId, moment);
     });
     dispatch(setDueSummary(due));
     dispatch(showToast("phraseReset"));

@@ -12,8 +12,8 @@ import type { AppThunk } from "./store";
 export function startReview(): AppThunk {
   return async (dispatch, getState, { database, clock }) => {
     const { userId } = getState().account;
-    const { now } = clock.getMoment();
-    dispatch(setReviewItems(await database.transact((sql) => loadDueItems(sql, userId, now))));
+    const moment = clock.getMoment();
+    dispatch(setReviewItems(await database.transact((sql) => loadDueItems(sql, userId, moment))));
   };
 }
 
@@ -37,7 +37,7 @@ export function gradeCurrentCard(grade: Grade): AppThunk {
       const dueCount = isLastCard ? null : predictDueCount(getState(), clockState, 1);
       return {
         award: await awardXp(sql, { userId, events, library, completedLessons, moment }),
-        due: await loadDueSummary(sql, userId, moment.now, dueCount),
+        due: await loadDueSummary(sql, userId, moment, dueCount),
       };
     });
 
@@ -53,11 +53,13 @@ export function undoLastGrade(): AppThunk {
   return async (dispatch, getState, { database, clock }) => {
     const { account, review } = getState();
     const item = review.items[review.grades.length - 1];
-    const { now } = clock.getMoment();
+    const moment = clock.getMoment();
     const due = await database.transact(async (sql) => {
-      await saveReviewItems(sql, account.userId, [{ ...item, updatedAt: now.toISOString() }]);
+      await saveReviewItems(sql, account.userId, [
+        { ...item, updatedAt: moment.now.toISOString() },
+      ]);
       await markReviewUndone(sql, account.userId, item.phraseId);
-      return loadDueSummary(sql, account.userId, now);
+      return loadDueSummary(sql, account.userId, moment);
     });
     dispatch(setDueSummary(due));
     dispatch(removeLastGrade());

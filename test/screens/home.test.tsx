@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { createMoment } from "../domainFactories";
 import { completeLesson } from "../storeActions";
 import { getTranslator, setAppState, skipTime, startApp, translate } from "./helpers/app";
-import { getButton, getMessage, openProfileRow } from "./helpers/controls";
+import { getButton, getMessage, openProfileRow, pressButton } from "./helpers/controls";
 import {
   finishLessonYesterday,
   getCaughtUpText,
@@ -38,6 +39,18 @@ describe("Home", () => {
     device.advanceDays(1);
     await setAppState("active");
     expect(getButton("home.dueCount", { count: 10 })).toBeEnabled();
+  });
+
+  test("after a flight east, the reviews of the local date can start in the morning", async () => {
+    await startApp({
+      async prepare(store, device) {
+        device.moment = createMoment("2027-01-12T09:00:00-05:00", "America/New_York");
+        await completeLesson(store);
+        device.moment = createMoment("2027-01-13T09:00:00+08:00", "Asia/Hong_Kong");
+      },
+    });
+    await pressButton("home.dueCount", { count: 10 });
+    expect(getButton("review.reveal")).toBeEnabled();
   });
 
   test("it refreshes when midnight passes while it is open", async () => {
