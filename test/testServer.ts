@@ -60,6 +60,7 @@ export function startTestServer(initialPack: ContentPack) {
 
     return {
       url: `http://127.0.0.1:${port}`,
+      databaseUrl,
       fetch: (request: Request) => fetch(request),
       getCurrentTime: () => new Date(),
 

@@ -1,32 +1,18 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { createRequire } from "node:module";
 import path from "node:path";
-import { createInterface } from "node:readline";
+import { BUNDLED_PACK } from "../../src/platform/bundledPack";
+import { startTestServer } from "../../test/testServer";
 
-const SERVER_DIRECTORY = path.join(__dirname, "../../server");
-const requireServerPackage = createRequire(path.join(SERVER_DIRECTORY, "package.json"));
+const requireServerPackage = createRequire(path.join(__dirname, "../../server/package.json"));
 
 /** Starts the real server with the bundled pack, and opens a connection to its throwaway database. */
 export async function startApiServer() {
-  const child = spawn(process.execPath, ["--import", "tsx", "test/serve.ts"], {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, PORT: "0" },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
-  const exitPromise = once(child, "exit");
-  const [firstLine] = await Promise.race([
-    once(createInterface(child.stdout), "line"),
-    exitPromise.then(() => {
-      throw new Error("The test server exited. Check TEST_DATABASE_URL and server/node_modules.");
-    }),
-  ]);
-  const { port, databaseUrl } = JSON.parse(firstLine);
-  const client = new (requireServerPackage("pg").Client)(databaseUrl);
+  const server = await startTestServer(BUNDLED_PACK);
+  const client = new (requireServerPackage("pg").Client)(server.databaseUrl);
   await client.connect();
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url: server.url,
 
     async queryRows(sql: string, parameters?: unknown[]): Promise<Record<string, unknown>[]> {
       return (await client.query(sql, parameters)).rows;
@@ -34,8 +20,7 @@ export async function startApiServer() {
 
     async stopServer() {
       await client.end();
-      child.kill("SIGTERM");
-      await exitPromise;
+      await server.stopServer();
     },
   };
 }

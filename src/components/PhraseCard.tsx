@@ -5,6 +5,7 @@ import { RADII } from "../constants/layout";
 import type { Phrase } from "../domain/content";
 import type { PhraseColumn } from "../domain/jyutping";
 import { useIsCompact } from "../hooks/useLayout";
+import { usePhraseNote } from "../hooks/usePhraseNote";
 import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { BookmarkButton } from "./BookmarkButton";
@@ -64,13 +65,9 @@ export function PhraseTranslation({ phrase }: { phrase: Phrase }): ReactElement 
 
 /** The whole phrase: characters, tones, translation, audio and note. */
 export function PhraseCard({ phrase, caption, onPressColumn }: PhraseCardProps): ReactElement {
-  const { language } = useTranslator();
+  const note = usePhraseNote(phrase);
   return (
-    <PhraseCardFrame
-      phrase={phrase}
-      caption={caption}
-      footer={phrase.note && <Notice text={phrase.note[language]} />}
-    >
+    <PhraseCardFrame phrase={phrase} caption={caption} footer={note && <Notice text={note} />}>
       <PhraseColumns
         hanzi={phrase.hanzi}
         jyutping={phrase.jyutping}

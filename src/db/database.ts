@@ -32,9 +32,10 @@ async function runTransaction<Result>(
 }
 
 async function migrateSchema(sql: Sql, migrations: string[]): Promise<void> {
-  await sql.execAsync(
-    "PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000",
-  );
+  // With WAL, synchronous = NORMAL spares each tap a disk flush. A commit survives a killed app;
+  // a power loss can undo the last ones, whole, and corrupts nothing.
+  await sql.execAsync(`PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
+    PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000`);
   const [{ user_version: storedVersion }] = await sql.getAllAsync<{ user_version: number }>(
     "PRAGMA user_version",
     [],

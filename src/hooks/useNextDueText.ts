@@ -1,4 +1,4 @@
-import { useAppSelector } from "../store/hooks";
+import { useSelectorWhileFocused } from "./useSelectorWhileFocused";
 import { useDateLabels } from "./useDateLabels";
 import { useTranslator } from "./useTranslator";
 
@@ -6,7 +6,7 @@ import { useTranslator } from "./useTranslator";
 export function useNextDueText(): string {
   const { translate } = useTranslator();
   const { getInstantLabel } = useDateLabels();
-  const nextDueAt = useAppSelector((state) => state.progress.due.nextDueAt);
+  const nextDueAt = useSelectorWhileFocused((state) => state.progress.due.nextDueAt);
   return nextDueAt
     ? translate("review.nextDue", { date: getInstantLabel(nextDueAt) })
     : translate("home.noReviewsYet");

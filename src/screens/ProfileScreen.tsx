@@ -7,7 +7,7 @@ import { SettingsGroup, SettingsRow } from "../components/SettingsRow";
 import { StatTiles } from "../components/StatTiles";
 import { COLORS } from "../constants/colors";
 import { useTranslator } from "../hooks/useTranslator";
-import { useAppSelector } from "../store/hooks";
+import { useSelectorWhileFocused } from "../hooks/useSelectorWhileFocused";
 import {
   selectAchievementStatuses,
   selectIsGuest,
@@ -22,10 +22,10 @@ import { SyncCard } from "./profile/SyncCard";
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const { translate } = useTranslator();
-  const isGuest = useAppSelector(selectIsGuest);
-  const { totalXp, longestStreak } = useAppSelector((state) => state.progress.xp);
-  const phraseCount = useAppSelector(selectLearnedPhraseCount);
-  const badges = useAppSelector(selectAchievementStatuses);
+  const isGuest = useSelectorWhileFocused(selectIsGuest);
+  const { totalXp, longestStreak } = useSelectorWhileFocused((state) => state.progress.xp);
+  const phraseCount = useSelectorWhileFocused(selectLearnedPhraseCount);
+  const badges = useSelectorWhileFocused(selectAchievementStatuses);
   const badgeCounts = {
     count: badges.filter((badge) => badge.unlockedAt).length,
     total: badges.length,

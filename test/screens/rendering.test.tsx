@@ -3,8 +3,10 @@ import { getPosition, openTab, pressButton, pressElement, typeText } from "./hel
 import {
   answerQuestions,
   getLessonRow,
+  gradeCards,
   openGreetings,
   PHRASES,
+  startAppInReview,
   viewAllCards,
 } from "./helpers/learning";
 import { queryPhraseRow } from "./helpers/phrases";
@@ -55,6 +57,18 @@ describe("screens behind the current one", () => {
     await answerQuestions(device, 1, 2);
 
     expect(getPosition(3, 5)).toBeOnTheScreen();
+    expect(listRenderedScreens()).toEqual([]);
+  });
+
+  test("are not re-rendered by grading a card", async () => {
+    await startAppInReview();
+    await advanceTime(1000);
+    expect(listRenderedScreens()).toEqual(["Home"]);
+    mockOnRender.mockClear();
+
+    await gradeCards(2);
+
+    expect(getPosition(3, 10)).toBeOnTheScreen();
     expect(listRenderedScreens()).toEqual([]);
   });
 });

@@ -31,7 +31,7 @@ import {
   pressButton,
   pressElement,
 } from "./helpers/controls";
-import { PHRASES } from "./helpers/learning";
+import { PHRASES, startAppInReview } from "./helpers/learning";
 
 const PLATFORM = Platform.OS as "ios" | "android";
 const OTHER_PLATFORM = PLATFORM === "ios" ? "android" : "ios";
@@ -222,6 +222,18 @@ describe.each([true, false])("romanization (voice: %s)", (hasVoice) => {
     await pressButton("home.continueLesson");
     expect(getColumns().getByText(convertToYale(syllable))).toBeOnTheScreen();
     expect(getColumns().queryByText(syllable)).toBeNull();
+  });
+
+  test("Yale replaces Jyutping in the note of a lesson card", async () => {
+    await startApp({ hasVoice, settings: { romanization: "yale" } });
+    await pressButton("home.continueLesson");
+    expect(screen.getByText("哈佬 (hā lóu)", { exact: false })).toBeOnTheScreen();
+  });
+
+  test("Yale replaces Jyutping in the note of a review card", async () => {
+    await startAppInReview({ hasVoice, settings: { romanization: "yale" } });
+    await pressButton("review.reveal");
+    expect(screen.getByText("哈佬 (hā lóu)", { exact: false })).toBeOnTheScreen();
   });
 
   test("hidden Jyutping appears on a tap, for that card only", async () => {

@@ -8,16 +8,16 @@ import { findCategory } from "../../domain/library";
 import { useLessonLabels } from "../../hooks/useLessonLabels";
 import { useOpenLesson } from "../../hooks/useOpenLesson";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAppSelector } from "../../store/hooks";
+import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
 import { selectLessonToContinue, selectLibrary } from "../../store/selectors";
 
 export function ContinueLessonCard(): ReactElement {
   const { translate } = useTranslator();
   const openLesson = useOpenLesson();
   const getLessonLabels = useLessonLabels();
-  const library = useAppSelector(selectLibrary);
-  const lesson = useAppSelector(selectLessonToContinue);
-  const isMainAction = useAppSelector((state) => state.progress.due.dueCount === 0);
+  const library = useSelectorWhileFocused(selectLibrary);
+  const lesson = useSelectorWhileFocused(selectLessonToContinue);
+  const isMainAction = useSelectorWhileFocused((state) => state.progress.due.dueCount === 0);
   const category = lesson && findCategory(library, lesson.categoryId);
   if (!lesson || !category)
     return <Notice icon="award" color={COLORS.xp} text={translate("home.allLessonsDone")} />;

@@ -8,12 +8,12 @@ import { COLORS, createGlowStyle, withOpacity } from "../../constants/colors";
 import { BUTTON_HEIGHT, RADII } from "../../constants/layout";
 import { useNextDueText } from "../../hooks/useNextDueText";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAppSelector } from "../../store/hooks";
+import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
 
 export function StartReviewButton(): ReactElement {
   const navigation = useNavigation();
   const { translate } = useTranslator();
-  const { dueCount, nextDueAt } = useAppSelector((state) => state.progress.due);
+  const { dueCount, nextDueAt } = useSelectorWhileFocused((state) => state.progress.due);
   const nextDueText = useNextDueText();
   const isDisabled = dueCount === 0;
   const color = isDisabled ? COLORS.secondaryText : COLORS.text;

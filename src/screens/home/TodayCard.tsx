@@ -8,7 +8,7 @@ import { ProgressRing } from "../../components/ProgressRing";
 import { COLORS } from "../../constants/colors";
 import { useIsCompact, useIsSingleColumn } from "../../hooks/useLayout";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAppSelector } from "../../store/hooks";
+import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
 import { selectCurrentStreak, selectTodayGoal, selectTodayTotal } from "../../store/selectors";
 import { WeekRow } from "./WeekRow";
 
@@ -42,10 +42,10 @@ export function TodayCard(): ReactElement {
   const { translate } = useTranslator();
   const isSingleColumn = useIsSingleColumn();
   const isCompact = useIsCompact();
-  const xp = useAppSelector((state) => selectTodayTotal(state)?.xp ?? 0);
-  const goal = useAppSelector(selectTodayGoal);
-  const streak = useAppSelector(selectCurrentStreak);
-  const totalXp = useAppSelector((state) => state.progress.xp.totalXp);
+  const xp = useSelectorWhileFocused((state) => selectTodayTotal(state)?.xp ?? 0);
+  const goal = useSelectorWhileFocused(selectTodayGoal);
+  const streak = useSelectorWhileFocused(selectCurrentStreak);
+  const totalXp = useSelectorWhileFocused((state) => state.progress.xp.totalXp);
   const counterSize = totalXp >= LONG_TOTAL_XP ? 22 : 30;
   return (
     <Card style={[styles.card, isCompact && styles.compactCard, !isSingleColumn && styles.row]}>

@@ -5,12 +5,12 @@ import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/layout";
 import { getMonday, listDates } from "../../domain/dates";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAppSelector } from "../../store/hooks";
+import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
 
 export function WeekRow(): ReactElement {
   const { translate, formatDate } = useTranslator();
-  const today = useAppSelector((state) => state.clock.today);
-  const recentDays = useAppSelector((state) => state.progress.xp.recentDays);
+  const today = useSelectorWhileFocused((state) => state.clock.today);
+  const recentDays = useSelectorWhileFocused((state) => state.progress.xp.recentDays);
   const dates = listDates(getMonday(today), 7);
   const metDates = dates.filter((date) =>
     recentDays.some((day) => day.localDate === date && day.streakLength > 0),

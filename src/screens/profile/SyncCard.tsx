@@ -8,7 +8,8 @@ import { IconTile, type PictogramName } from "../../components/Icon";
 import { LinkCard } from "../../components/LinkCard";
 import { COLORS } from "../../constants/colors";
 import { useTranslator } from "../../hooks/useTranslator";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
+import { useAppDispatch } from "../../store/hooks";
 import { syncNow } from "../../store/syncThunks";
 
 const STATE_STYLES = {
@@ -23,8 +24,8 @@ export function SyncCard(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { translate, formatDateTime } = useTranslator();
-  const isSessionExpired = useAppSelector((state) => state.account.isSessionExpired);
-  const { status, pendingCount, rejectedCount, lastPulledAt } = useAppSelector(
+  const isSessionExpired = useSelectorWhileFocused((state) => state.account.isSessionExpired);
+  const { status, pendingCount, rejectedCount, lastPulledAt } = useSelectorWhileFocused(
     (state) => state.sync,
   );
   if (isSessionExpired) {

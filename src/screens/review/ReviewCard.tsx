@@ -15,6 +15,7 @@ import type { Grade, ReviewItem } from "../../domain/scheduler";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsCompact } from "../../hooks/useLayout";
 import { useLessonLabels } from "../../hooks/useLessonLabels";
+import { usePhraseNote } from "../../hooks/usePhraseNote";
 import { useAutoplay } from "../../hooks/useSpeaker";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useAppSelector } from "../../store/hooks";
@@ -32,6 +33,7 @@ interface ReviewCardProps {
 function CardFace({ phrase, isRevealed }: { phrase: Phrase; isRevealed: boolean }): ReactElement {
   const { language, translate } = useTranslator();
   const { categoryName } = useLessonLabels()(phrase);
+  const note = usePhraseNote(phrase);
   const isCompact = useIsCompact();
   const isMuted = useAppSelector(selectIsMuted);
   const { reviewDirection, isAutoplayEnabled } = useAppSelector((state) => state.settings);
@@ -58,7 +60,7 @@ function CardFace({ phrase, isRevealed }: { phrase: Phrase; isRevealed: boolean 
       <View style={[styles.answer, !isCompact && styles.reservedAnswer]}>
         {isRevealed && <PhraseTranslation phrase={phrase} />}
         <AppText variant="detail" color={COLORS.secondaryText} isCentered>
-          {isRevealed ? phrase.note?.[language] : translate(`review.prompt.${direction}`)}
+          {isRevealed ? note : translate(`review.prompt.${direction}`)}
         </AppText>
       </View>
     </PhraseCardFrame>
