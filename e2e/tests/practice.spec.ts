@@ -107,7 +107,7 @@ test.describe("with yesterday's lesson due", () => {
     await chooseSetting(device, "profile.romanization", "profile.romanizationName.hidden");
     await openFromHome(device, "home.continueLesson");
     await expect(device.getByLabel(NEXT_PHRASE.hanzi)).not.toContainText(firstSyllable);
-    await device.tapButton("phrase.showJyutping");
+    await device.tapButton("phrase.showRomanization");
     await expect(device.getByLabel(NEXT_PHRASE.hanzi)).toContainText(firstSyllable);
   });
 

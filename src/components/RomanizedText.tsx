@@ -41,7 +41,7 @@ export function RevealRomanizationButton({ onPress }: { onPress(): void }): Reac
     <Touchable onPress={onPress} style={styles.reveal}>
       <ControlIcon name="eye" size={16} color={COLORS.secondaryText} />
       <AppText variant="detail" weight={500} color={COLORS.secondaryText} style={styles.label}>
-        {translate("phrase.showJyutping")}
+        {translate("phrase.showRomanization")}
       </AppText>
     </Touchable>
   );

@@ -60,6 +60,15 @@ describe("levels", () => {
     }
   });
 
+  test("guessing, with as many wrong answers as correct ones, stays at the first level", () => {
+    expect(
+      getLevelIndex([
+        { tone: 1, answeredTone: 1, answerCount: 100 },
+        { tone: 1, answeredTone: 4, answerCount: 100 },
+      ]),
+    ).toBe(0);
+  });
+
   test("wrong answers do not advance the level", () => {
     expect(getLevelIndex([{ tone: 1, answeredTone: 4, answerCount: 100 }])).toBe(0);
   });
@@ -85,7 +94,9 @@ test("a contrast that the learner confuses is asked more often", () => {
   const isTwoFive = (question: ToneQuestion) => getContrast(question) === "2-5";
   const usualShare = getShare(reachLevel(3), isTwoFive);
   const confusions: ToneAnswerCount = { tone: 5, answeredTone: 2, answerCount: 6 };
-  expect(getShare([...reachLevel(3), confusions], isTwoFive)).toBeGreaterThan(3 * usualShare);
+  const offsettingAnswers: ToneAnswerCount = { tone: 1, answeredTone: 1, answerCount: 6 };
+  const counts = [...reachLevel(3), confusions, offsettingAnswers];
+  expect(getShare(counts, isTwoFive)).toBeGreaterThan(3 * usualShare);
 });
 
 test("accuracy is counted by the tone that was played", () => {

@@ -76,9 +76,14 @@ export function getToneAccuracies(counts: ToneAnswerCount[]): ToneAccuracy[] {
   }));
 }
 
+/** A wrong answer cancels a correct one, so guessing does not advance the level. */
 export function getLevelIndex(counts: ToneAnswerCount[]): number {
-  const correctCount = TONES.reduce((sum, tone) => sum + countAnswers(counts, tone, tone), 0);
-  return Math.min(LAST_LEVEL_INDEX, Math.floor(correctCount / CORRECT_ANSWERS_PER_LEVEL));
+  const netCorrectCount = counts.reduce(
+    (sum, row) => sum + (row.answeredTone === row.tone ? row.answerCount : -row.answerCount),
+    0,
+  );
+  const levelIndex = Math.floor(netCorrectCount / CORRECT_ANSWERS_PER_LEVEL);
+  return Math.max(0, Math.min(LAST_LEVEL_INDEX, levelIndex));
 }
 
 function getConfusionRate(counts: ToneAnswerCount[], [first, second]: Contrast): number {

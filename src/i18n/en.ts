@@ -109,7 +109,7 @@ export const en = {
     playSlowly: "Play slowly",
     muted: "No Cantonese voice. Open voice check",
     slang: "Slang",
-    showJyutping: "Show Jyutping",
+    showRomanization: "Show pronunciation",
     addBookmark: "Add bookmark",
     removeBookmark: "Remove bookmark",
   },

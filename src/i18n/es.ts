@@ -114,7 +114,7 @@ export const es: Messages = {
     playSlowly: "Reproducir despacio",
     muted: "No hay voz en cantonés. Abrir la prueba de voz",
     slang: "Jerga",
-    showJyutping: "Mostrar jyutping",
+    showRomanization: "Ver pronunciación",
     addBookmark: "Añadir marcador",
     removeBookmark: "Quitar marcador",
   },

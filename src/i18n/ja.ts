@@ -114,7 +114,7 @@ export const ja: Messages = {
     playSlowly: "ゆっくり再生",
     muted: "広東語の音声がありません。音声チェックを開く",
     slang: "スラング",
-    showJyutping: "粤拼を表示",
+    showRomanization: "発音を表示",
     addBookmark: "ブックマークに追加",
     removeBookmark: "ブックマークを解除",
   },

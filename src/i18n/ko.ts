@@ -108,7 +108,7 @@ export const ko: Messages = {
     playSlowly: "느리게 재생",
     muted: "광둥어 음성이 없어요. 음성 확인 열기",
     slang: "속어",
-    showJyutping: "월어 병음 보기",
+    showRomanization: "발음 보기",
     addBookmark: "북마크 추가",
     removeBookmark: "북마크 해제",
   },

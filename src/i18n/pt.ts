@@ -111,7 +111,7 @@ export const pt: Messages = {
     playSlowly: "Reproduzir devagar",
     muted: "Sem voz em cantonês. Abrir o teste de voz",
     slang: "Gíria",
-    showJyutping: "Mostrar jyutping",
+    showRomanization: "Ver pronúncia",
     addBookmark: "Adicionar aos favoritos",
     removeBookmark: "Remover dos favoritos",
   },

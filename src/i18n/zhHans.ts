@@ -103,7 +103,7 @@ export const zhHans: Messages = {
     playSlowly: "慢速播放",
     muted: "没有粤语语音。打开语音检测",
     slang: "俚语",
-    showJyutping: "显示粤拼",
+    showRomanization: "显示读音",
     addBookmark: "收藏",
     removeBookmark: "取消收藏",
   },

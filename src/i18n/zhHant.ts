@@ -103,7 +103,7 @@ export const zhHant: Messages = {
     playSlowly: "慢速播放",
     muted: "沒有廣東話語音。開啟語音檢查",
     slang: "俚語",
-    showJyutping: "顯示粵拼",
+    showRomanization: "顯示讀音",
     addBookmark: "加入書籤",
     removeBookmark: "移除書籤",
   },

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { AnswerOption, getAnswerState } from "../components/AnswerOption";
 import { AnswerPanel } from "../components/AnswerPanel";
-import { AppText, CantoneseText } from "../components/AppText";
 import { ProgressHeader } from "../components/Header";
 import { MissingContent } from "../components/MissingContent";
 import { Screen } from "../components/Screen";
@@ -16,7 +14,7 @@ import { finishLesson, saveSession } from "../store/lessonThunks";
 import { selectLibrary, selectSession } from "../store/selectors";
 import { selectIsMuted } from "../store/voiceThunks";
 import { AnswerDetails } from "./quiz/AnswerDetails";
-import { QuestionPrompt } from "./quiz/QuestionPrompt";
+import { QuestionView } from "./quiz/QuestionView";
 
 export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactElement {
   const dispatch = useAppDispatch();
@@ -37,7 +35,6 @@ export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactEle
   const answerId = answerIds.at(questionIndex);
   const canListen = !isMuted && !session.isListeningDeclined;
   const type = resolveQuestionType(question.type, phrase, language, canListen);
-  const areOptionsCantonese = type === "meaningToCharacters" || type === "jyutpingToCharacters";
 
   const updateSession = (changes: Partial<LessonSession>): Promise<void> =>
     save(async () => {
@@ -73,29 +70,15 @@ export function QuizScreen({ navigation, route }: ScreenProps<"Quiz">): ReactEle
         )
       }
     >
-      <QuestionPrompt
+      <QuestionView
+        key={questionIndex}
         type={type}
         phrase={phrase}
-        isAnswered={answerId !== undefined}
+        options={findPhrases(library, question.optionIds)}
+        answerId={answerId}
+        onAnswer={(optionId) => updateSession({ answerIds: [...answerIds, optionId] })}
         onDeclineListening={() => updateSession({ isListeningDeclined: true })}
       />
-      {findPhrases(library, question.optionIds).map((option) => {
-        const label = areOptionsCantonese ? option.hanzi : option.translations[language];
-        return (
-          <AnswerOption
-            key={option.id}
-            label={label}
-            state={getAnswerState(option.id, phrase.id, answerId)}
-            onPress={() => updateSession({ answerIds: [...answerIds, option.id] })}
-          >
-            {areOptionsCantonese ? (
-              <CantoneseText size={21}>{label}</CantoneseText>
-            ) : (
-              <AppText variant="button">{label}</AppText>
-            )}
-          </AnswerOption>
-        );
-      })}
     </Screen>
   );
 }

@@ -208,6 +208,23 @@ describe("quiz", () => {
     expect(getMessage("quiz.correct")).toBeOnTheScreen();
   });
 
+  test.each(["charactersToMeaning", "meaningToCharacters"] as const)(
+    "Show pronunciation romanizes the characters of a %s question",
+    async (type) => {
+      const { phrase } = await advanceToQuestion(await startAppInQuiz(), type);
+      expect(screen.queryByText(phrase.jyutping)).toBeNull();
+
+      await pressButton("phrase.showRomanization");
+
+      expect(screen.getByText(phrase.jyutping)).toBeOnTheScreen();
+    },
+  );
+
+  test("Show pronunciation is absent where it would give the answer away", async () => {
+    await advanceToQuestion(await startAppInQuiz(), "jyutpingToCharacters");
+    expect(listButtons("phrase.showRomanization")).toEqual([]);
+  });
+
   test("without a voice, an audio question shows the characters", async () => {
     const device = await startAppInQuiz({ hasVoice: false });
     const { phrase } = await advanceToQuestion(device, "audioToMeaning");

@@ -240,9 +240,9 @@ describe.each([true, false])("romanization (voice: %s)", (hasVoice) => {
     await startApp({ hasVoice, settings: { romanization: "hidden" } });
     await pressButton("home.continueLesson");
     expect(getColumns().queryByText(syllable)).toBeNull();
-    await pressButton("phrase.showJyutping");
+    await pressButton("phrase.showRomanization");
     expect(getColumns().getByText(syllable)).toBeOnTheScreen();
     await pressButton("common.next");
-    expect(getButton("phrase.showJyutping")).toBeOnTheScreen();
+    expect(getButton("phrase.showRomanization")).toBeOnTheScreen();
   });
 });

@@ -16,6 +16,7 @@ interface QuestionPromptProps {
   type: QuestionType;
   phrase: Phrase;
   isAnswered: boolean;
+  isRomanized: boolean;
   onDeclineListening(): void;
 }
 
@@ -27,6 +28,7 @@ export function QuestionPrompt({
   type,
   phrase,
   isAnswered,
+  isRomanized,
   onDeclineListening,
 }: QuestionPromptProps): ReactElement {
   const { translate } = useTranslator();
@@ -39,6 +41,9 @@ export function QuestionPrompt({
         <CantoneseText size={hanziSize} style={styles.centered}>
           {phrase.hanzi}
         </CantoneseText>
+      )}
+      {type === "charactersToMeaning" && isRomanized && (
+        <RomanizedText jyutping={phrase.jyutping} size={17} style={styles.centered} />
       )}
       {type === "meaningToCharacters" && <PhraseTranslation phrase={phrase} />}
       {type === "jyutpingToCharacters" && (
