@@ -56,7 +56,7 @@ export const zhHant: Messages = {
     useVoice: "使用此語音",
     missingTitle: "加入廣東話語音",
     missingMessage: "免費下載，約需一分鐘，之後離線也能使用。",
-    stillMissing: "仍未找到廣東話語音。請待下載完成後重新檢查。",
+    stillMissing: "仍未有廣東話語音，請在下載後重新檢查。",
     openSettings: "開啟設定",
     recheck: "重新檢查",
     ios: {
@@ -67,8 +67,8 @@ export const zhHant: Messages = {
       tip: "找不到？可在「設定」的搜尋欄輸入「聲音」。",
     },
     android: {
-      step1: "點按下方的**開啟設定**，前往**文字轉語音輸出**。",
-      step2: "在**首選引擎**選擇 Google，再點按**齒輪圖示**。",
+      step1: "點按**開啟設定**，前往**文字轉語音輸出**。",
+      step2: "在**首選引擎**選擇 Google，再點按**齒輪**。",
       step3: "點按**安裝語音資料**。",
       step4: "下載**粵語 (香港)**，然後回到這裏。",
       tip: "Samsung 手機請前往「一般管理 › 文字轉語音」。更換引擎後，請強制停止 Hou Lek 再重新開啟。",
@@ -81,7 +81,7 @@ export const zhHant: Messages = {
     weekLabel: { other: "本週有 %{count} 天達標" },
     startReview: "開始溫習",
     dueCount: { other: "%{count} 個待溫習" },
-    noReviewsYet: "完成一課後，就可以在這裏溫習學過的詞句。",
+    noReviewsYet: "完成一課後，就可以溫習學過的詞句。",
     continueLesson: "繼續上課",
     allLessonsDone: "你已完成所有課程。繼續溫習，記得更牢。",
     soundsOfferTitle: "還不熟悉聲調？",
@@ -154,7 +154,7 @@ export const zhHant: Messages = {
       streak: "連續 %{count} 天達標",
       xp_total: "獲得 %{count} XP",
       reviews_done: "溫習 %{count} 次",
-      category_completed: { one: "完成一個分類", other: "完成 %{count} 個分類" },
+      category_completed: { one: "完成 1 個分類", other: "完成 %{count} 個分類" },
     },
     earned: {
       lessons_completed: { one: "你完成了第一課。", other: "你完成了 %{count} 課。" },
@@ -216,7 +216,7 @@ export const zhHant: Messages = {
   phraseDetail: {
     title: "詞句",
     show: "全螢幕顯示",
-    characterHint: "點按任何一個字，即可聽讀音，並查看含有這個字的其他詞句。",
+    characterHint: "點按任何一個字，可聽讀音、查看相關詞句。",
     otherPhrases: "含有「%{character}」的詞句",
     noOtherPhrases: "沒有其他詞句用到這個字。",
     reviewStatus: "溫習狀態",
@@ -241,7 +241,7 @@ export const zhHant: Messages = {
   history: {
     title: "學習記錄",
     emptyTitle: "還沒有學習記錄",
-    emptyMessage: "上課和溫習過的詞句會在這裏顯示。",
+    emptyMessage: "學過和溫習過的詞句會在這裏顯示。",
     chooseLesson: "選擇課程",
   },
   listening: {
@@ -269,7 +269,7 @@ export const zhHant: Messages = {
     subtitle: "聲調、字母和聽音訓練",
     tonesTab: "六個聲調",
     lettersTab: "易錯字母",
-    tonesIntro: "同一個音節，六種意思。逐一點按，跟着線條的高低讀出來。",
+    tonesIntro: "一個音節，六種意思。點按後依線條高低跟讀。",
     lettersIntro: "粵拼的字母大多一看就會讀，以下幾個則要留意。點按例子即可收聽。",
     trainEar: "開始聽音訓練",
     toneNumber: "第 %{number} 聲",
@@ -335,7 +335,7 @@ export const zhHant: Messages = {
     },
     accuracy: "各聲調正確率",
     notHeard: "尚未練習",
-    start: "開始一輪",
+    start: "開始訓練",
     again: "再來一輪",
     prompt: "你聽到第幾聲？",
     compareHint: "點按各選項，比較讀音。",
@@ -354,10 +354,10 @@ export const zhHant: Messages = {
   },
   leaderboard: {
     period: { weekly: "本週", all: "總排名" },
-    you: "你",
+    you: "我",
     entryLabel: "第 %{rank} 名：%{name}，%{xp} XP",
     resetsAt: "重設時間：%{time}",
-    cachedAt: "無法更新，現顯示 %{time} 的排名。",
+    cachedAt: "無法更新，排名截至 %{time}。",
     guestTitle: "加入排行榜",
     guestMessage: "登入即可查看你在全球學員中的排名，現有的 XP 也會保留。",
     offlineTitle: "連接網絡以查看排名",
@@ -421,7 +421,7 @@ export const zhHant: Messages = {
   signIn: {
     title: "登入",
     emailTitle: "進度隨身，換機無憂",
-    emailMessage: "我們會以電郵傳送 6 位數字驗證碼給你，無需密碼。",
+    emailMessage: "我們會以電郵傳送 6 位數字驗證碼，無需密碼。",
     emailLabel: "電郵地址",
     emailInvalid: "請輸入電郵地址，例如 name@example.com。",
     sendCode: "傳送驗證碼",
@@ -501,7 +501,7 @@ export const zhHant: Messages = {
     },
     deletion: {
       heading: "刪除你的資料",
-      body: "前往「我的 › 刪除帳戶」，即可立即從我們的伺服器刪除帳戶及其進度。如要刪除訪客進度，請解除安裝應用程式。手機的備份中可能仍有副本。",
+      body: "前往「我的 › 刪除帳戶」，可立即從我們的伺服器刪除帳戶及其進度。如要刪除訪客進度，請解除安裝應用程式。手機的備份中可能仍有副本。",
     },
   },
   credits: {
