@@ -37,7 +37,8 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { language } = useTranslator();
   const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
-  const font: TextStyle = SYSTEM_FONT_LANGUAGES.includes(language)
+  const isSystemFont = SYSTEM_FONT_LANGUAGES.includes(language);
+  const font: TextStyle = isSystemFont
     ? { fontWeight: weight }
     : { fontFamily: INTER_FAMILIES[weight] };
   return (
@@ -48,7 +49,7 @@ export function AppText({
       style={[
         { fontSize, lineHeight, color },
         font,
-        variant === "overline" && styles.overline,
+        variant === "overline" && (isSystemFont ? styles.caselessOverline : styles.overline),
         isCentered && styles.centered,
         style,
       ]}
@@ -113,6 +114,7 @@ export function SectionLabel({
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },
   overline: { letterSpacing: 1.2, textTransform: "uppercase" },
+  caselessOverline: { fontSize: 13, lineHeight: 18 },
   cantonese: { fontFamily: CANTONESE_FAMILY, includeFontPadding: false },
   display: { fontFamily: DISPLAY_FAMILY, letterSpacing: 0.5, includeFontPadding: false },
   sectionLabel: { marginTop: 6 },

@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../constants/layout";
 import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
+import { MixedText } from "./MixedText";
 
 interface BottomSheetProps {
   title: string;
@@ -32,7 +33,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
         <Animated.View entering={SLIDE_IN} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
+              <MixedText text={title} />
             </AppText>
             <IconButton icon="x" label={translate("common.close")} onPress={onClose} />
           </View>

@@ -5,6 +5,7 @@ import { useAnnouncement } from "../hooks/useAnnouncement";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { ControlIcon, type ControlIconName } from "./Icon";
+import { MixedText } from "./MixedText";
 
 interface NoticeProps {
   text: string;
@@ -21,7 +22,7 @@ export function Notice({
     <Card style={[styles.notice, createTintStyle(color)]}>
       <ControlIcon name={icon} size={18} color={color} />
       <AppText variant="detail" color={COLORS.softText} style={styles.text}>
-        {text}
+        <MixedText text={text} />
       </AppText>
     </Card>
   );

@@ -4,6 +4,7 @@ import { COLORS } from "../constants/colors";
 import { AppText } from "./AppText";
 import { TouchableCard } from "./Card";
 import { ControlIcon } from "./Icon";
+import { MixedText } from "./MixedText";
 
 interface RadioRowProps {
   label: string;
@@ -25,7 +26,7 @@ export function RadioRow({ label, description, isSelected, onPress }: RadioRowPr
         <AppText variant="label">{label}</AppText>
         {description && (
           <AppText variant="detail" color={COLORS.secondaryText}>
-            {description}
+            <MixedText text={description} />
           </AppText>
         )}
       </View>

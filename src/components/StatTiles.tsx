@@ -19,6 +19,7 @@ interface Stat {
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
   const { formatNumber } = useTranslator();
   const isSingleColumn = useIsSingleColumn();
+  const size = stats.some(({ value }) => value >= 100_000) ? 25 : 32;
   return (
     <View style={[styles.tiles, !isSingleColumn && styles.row]}>
       {stats.map(({ label, value, color, isGain }) => (
@@ -32,7 +33,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
             value={value}
             initialValue={isGain ? 0 : value}
             prefix={isGain ? "+" : ""}
-            size={value >= 100_000 ? 25 : 32}
+            size={size}
             color={color}
           />
           <AppText variant="caption" color={COLORS.secondaryText} isCentered>

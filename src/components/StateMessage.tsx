@@ -6,6 +6,7 @@ import { useTranslator } from "../hooks/useTranslator";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IconTile, type PictogramName } from "./Icon";
+import { MixedText } from "./MixedText";
 
 interface IntroductionProps {
   icon: PictogramName;
@@ -24,7 +25,7 @@ export function Introduction({ icon, color, title, message }: IntroductionProps)
         {title}
       </AppText>
       <AppText color={COLORS.secondaryText} isCentered style={styles.message}>
-        {message}
+        <MixedText text={message} />
       </AppText>
     </View>
   );
@@ -38,7 +39,7 @@ export function StateMessage({
   return (
     <View style={styles.state}>
       <Introduction {...introduction} />
-      {children}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
   introduction: { alignSelf: "stretch", alignItems: "center", gap: 8 },
   title: { marginTop: 10 },
   message: { maxWidth: 340 },
+  action: { minWidth: 180, maxWidth: "100%" },
   state: {
     flexGrow: 1,
     alignItems: "center",

@@ -5,6 +5,7 @@ import { Button } from "../../components/Button";
 import { ProgressHeader } from "../../components/Header";
 import { IconTile } from "../../components/Icon";
 import { MissingContent } from "../../components/MissingContent";
+import { MixedText } from "../../components/MixedText";
 import { PhraseCardFrame, PhraseTranslation } from "../../components/PhraseCard";
 import { PhraseColumns } from "../../components/PhraseColumns";
 import { PlayControls } from "../../components/PlayButton";
@@ -60,7 +61,7 @@ function CardFace({ phrase, isRevealed }: { phrase: Phrase; isRevealed: boolean 
       <View style={[styles.answer, !isCompact && styles.reservedAnswer]}>
         {isRevealed && <PhraseTranslation phrase={phrase} />}
         <AppText variant="detail" color={COLORS.secondaryText} isCentered>
-          {isRevealed ? note : translate(`review.prompt.${direction}`)}
+          {isRevealed ? note && <MixedText text={note} /> : translate(`review.prompt.${direction}`)}
         </AppText>
       </View>
     </PhraseCardFrame>
