@@ -46,7 +46,7 @@ export const es: Messages = {
     checkingTitle: "Buscando una voz en cantonés",
     checkingMessage: "Hou Lek habla con las voces de tu teléfono.",
     foundTitle: "Voz en cantonés encontrada",
-    foundMessage: "Escucha la muestra. ¿Coincide con estos sonidos?",
+    foundMessage: "Escucha. ¿Coincide con estos sonidos?",
     sampleMeaning: "Te damos la bienvenida a Hong Kong",
     volumeHint: "¿No se oye? Sube el volumen y desactiva el modo silencio.",
     confirm: "Suena bien",
@@ -92,7 +92,7 @@ export const es: Messages = {
     },
     startReview: "Repasar",
     dueCount: { one: "%{count} pendiente", other: "%{count} pendientes" },
-    noReviewsYet: "Completa una lección y repasa sus frases aquí.",
+    noReviewsYet: "Completa una lección para empezar a repasar.",
     continueLesson: "Continuar lección",
     allLessonsDone: "Completaste todas las lecciones. Sigue repasando para no olvidarlas.",
     soundsOfferTitle: "¿Aún no conoces los tonos?",
@@ -167,7 +167,7 @@ export const es: Messages = {
     locked: "Bloqueada",
     condition: {
       lessons_completed: { one: "Completa %{count} lección", other: "Completa %{count} lecciones" },
-      streak: "Logra una racha de %{count} días",
+      streak: "Logra una racha de\u00a0%{count}\u00a0días",
       xp_total: "Gana %{count} XP",
       reviews_done: "Haz %{count} repasos",
       category_completed: { one: "Completa una categoría", other: "Completa %{count} categorías" },
@@ -254,7 +254,7 @@ export const es: Messages = {
     resetConfirm: "Reiniciar",
   },
   phrasebook: {
-    essentials: "Primera semana en Hong Kong",
+    essentials: "Primera semana en\u00a0Hong\u00a0Kong",
     bookmarks: "Marcadores",
     noBookmarksTitle: "Aún no tienes marcadores",
     noBookmarksMessage: "Toca el marcador de cualquier frase para guardarla aquí.",
@@ -294,7 +294,7 @@ export const es: Messages = {
     tonesIntro: "Una sílaba, seis significados. Toca cada uno y sigue la línea con la voz.",
     lettersIntro:
       "Casi todas las letras del jyutping suenan como esperas. Estas no. Toca un ejemplo para oírlo.",
-    trainEar: "Entrena el oído",
+    trainEar: "Entrenar el oído",
     toneNumber: "Tono %{number}",
     toneShape: {
       "1": "Alto, plano",
@@ -383,8 +383,7 @@ export const es: Messages = {
     resetsAt: "Se reinicia el %{time}",
     cachedAt: "No se puede actualizar. Esta es la lista del %{time}.",
     guestTitle: "Únete al ranking",
-    guestMessage:
-      "Inicia sesión para ver tu puesto entre estudiantes de todo el mundo. Conservas tus XP.",
+    guestMessage: "Inicia sesión para ver tu puesto en el ranking mundial. Conservas tus XP.",
     offlineTitle: "Conéctate para ver el ranking",
     offlineMessage:
       "Las lecciones y los repasos funcionan sin conexión. Tus XP se sumarán cuando vuelvas a conectarte.",
@@ -448,10 +447,10 @@ export const es: Messages = {
     },
     offline: "Sin conexión",
     failed: "No se puede sincronizar",
-    lastSynced: "Última sincronización: %{time}",
+    lastSynced: "Última vez: %{time}",
     syncNow: "Sincronizar ahora",
     expiredTitle: "Vuelve a iniciar sesión para sincronizar",
-    progressSafe: "Tu progreso está a salvo en este teléfono.",
+    progressSafe: "Tu progreso sigue en este teléfono.",
   },
   signIn: {
     title: "Iniciar sesión",
@@ -481,8 +480,8 @@ export const es: Messages = {
   },
   displayName: {
     title: "Nombre público",
-    heading: "¿Cómo quieres que te llamemos?",
-    message: "Otros estudiantes verán este nombre en el ranking.",
+    heading: "¿Cómo te llamamos?",
+    message: "Los demás verán este nombre en el ranking.",
     hint: "De 3 a 20 letras, números, espacios, _ o -",
     tooShort: "Usa al menos 3 caracteres.",
     tooLong: "Usa 20 caracteres como máximo.",
