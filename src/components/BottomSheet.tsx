@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
     padding: SPACING.screen,
-    paddingBottom: 0,
+    paddingBottom: 8,
   },
   title: { flex: 1, paddingLeft: 4 },
-  content: { padding: SPACING.screen, gap: 8 },
+  content: { padding: SPACING.screen, paddingTop: 8, gap: 8 },
 });

@@ -40,15 +40,17 @@ function CategoryTile({ category }: { category: LibraryCategory }): ReactElement
         {watermark}
       </CantoneseText>
       <IconTile name={toPictogramName(category.icon)} color={color} size={40} />
-      <View style={styles.labels}>
-        <AppText variant="detail" weight={600} style={styles.name}>
-          {name}
-        </AppText>
+      <AppText variant="detail" weight={600} style={styles.name}>
+        {name}
+      </AppText>
+      <View style={styles.progress}>
+        <View style={styles.bar}>
+          <ProgressBar fraction={fraction} color={color} />
+        </View>
         <AppText variant="caption" color={COLORS.secondaryText}>
           {percent}
         </AppText>
       </View>
-      <ProgressBar fraction={fraction} color={color} />
     </TouchableCard>
   );
 }
@@ -65,15 +67,9 @@ export const CategoryGrid = memo(function CategoryGrid() {
 });
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 9 },
+  tile: { flexGrow: 1, gap: 2, paddingBottom: 10 },
   watermark: { position: "absolute", top: 9, right: 8 },
-  labels: {
-    marginTop: "auto",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    columnGap: 4,
-  },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { marginTop: 9 },
+  progress: { marginTop: "auto", flexDirection: "row", alignItems: "center", gap: 8 },
+  bar: { flex: 1 },
 });

@@ -43,7 +43,7 @@ export function Header({ title, action }: HeaderProps): ReactElement {
       <BackButton />
       <View style={styles.middle}>
         {title && (
-          <AppText role="heading" variant="heading" isCentered numberOfLines={2}>
+          <AppText role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.2}>
             {title}
           </AppText>
         )}

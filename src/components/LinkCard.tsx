@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
+import { useIsSingleColumn } from "../hooks/useLayout";
 import { AppText } from "./AppText";
 import { TouchableCard } from "./Card";
 import { ControlIcon, IconTile, type PictogramName } from "./Icon";
@@ -24,9 +25,10 @@ export function LinkCard({
   isHighlighted,
   onPress,
 }: LinkCardProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <TouchableCard isHighlighted={isHighlighted} onPress={onPress} style={styles.card}>
-      <IconTile name={icon} color={color} size={44} />
+      {!isSingleColumn && <IconTile name={icon} color={color} size={44} />}
       <View style={styles.text}>
         {overline && (
           <AppText variant="overline" color={COLORS.secondaryText}>

@@ -30,6 +30,7 @@ export function PillGroup<Value extends string>({
           >
             <AppText
               variant="detail"
+              maxFontSizeMultiplier={1.4}
               weight={600}
               color={isSelected ? COLORS.text : COLORS.softText}
             >

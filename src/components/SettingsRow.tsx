@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { RADII, SPACING } from "../constants/layout";
+import { useIsSingleColumn } from "../hooks/useLayout";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { ControlIcon, IconTile, type PictogramName } from "./Icon";
@@ -35,6 +36,7 @@ export function SettingsRow({
   isChecked,
   onPress,
 }: SettingsRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const isSwitch = isChecked !== undefined;
   return (
     <Touchable
@@ -44,7 +46,7 @@ export function SettingsRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile name={icon} size={34} />
+      {!isSingleColumn && <IconTile name={icon} size={34} />}
       <View style={styles.text}>
         <AppText variant="label" style={styles.shrinkable}>
           {label}

@@ -28,7 +28,7 @@ export function ValueRows({ rows }: { rows: ValueRow[] }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  row: { flexDirection: "row", justifyContent: "space-between", gap: 16 },
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 16 },
   label: { flexShrink: 1 },
-  value: { flexShrink: 1, textAlign: "right" },
+  value: { flexShrink: 1 },
 });

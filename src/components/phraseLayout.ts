@@ -44,7 +44,7 @@ function splitEvenly(columns: PhraseColumn[], maxRowWidth: number): PhraseColumn
   return columns.map((column) => [column]);
 }
 
-/** Uses the fewest rows that fit, and breaks at the phrase's commas when that costs no extra row. */
+/** A phrase that needs several rows breaks at its commas, unless that adds a row beyond three. */
 export function layOutColumns(columns: PhraseColumn[], availableWidth: number): ColumnLayout {
   const maxRowWidth = availableWidth / MIN_COLUMN_WIDTH;
   const clauses: PhraseColumn[][] = [];
@@ -54,7 +54,9 @@ export function layOutColumns(columns: PhraseColumn[], availableWidth: number): 
   });
   const evenRows = splitEvenly(columns, maxRowWidth);
   const clauseRows = clauses.flatMap((clause) => splitEvenly(clause, maxRowWidth));
-  const rows = clauseRows.length <= evenRows.length ? clauseRows : evenRows;
+  const maxRowCount =
+    evenRows.length === 1 ? 1 : Math.max(evenRows.length, MAX_COLUMN_WIDTHS.length);
+  const rows = clauseRows.length <= maxRowCount ? clauseRows : evenRows;
   const fittingWidth = Math.floor(availableWidth / Math.max(...rows.map(measureRow))) - 1;
   return {
     rows,

@@ -94,7 +94,7 @@ export function createTranslator(language: Language): Translator {
       new Intl.DateTimeFormat(locale, {
         ...DATE_STYLES.weekday,
         ...DATE_STYLES.short,
-        hour: "numeric",
+        hour: "2-digit",
         minute: "2-digit",
       }).format(new Date(instant)),
   };

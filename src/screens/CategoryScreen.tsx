@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
     paddingHorizontal: 4,
-    marginTop: -6,
+
     marginBottom: 6,
   },
   stackedHero: { flexDirection: "column-reverse", alignItems: "stretch" },

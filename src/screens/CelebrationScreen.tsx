@@ -47,7 +47,7 @@ export function CelebrationScreen({ navigation, route }: ScreenProps<"Celebratio
         <Animated.View key={id} entering={ZOOM_IN} style={styles.medal}>
           <BadgeMedal achievement={achievement} isUnlocked size={176} />
         </Animated.View>
-        <AppText variant="overline" color={color}>
+        <AppText variant="overline" color={color} isCentered>
           {translate("achievements.badgeUnlocked")}
         </AppText>
         <AppText role="heading" variant="largeTitle" isCentered style={styles.name}>

@@ -43,7 +43,7 @@ export function ShowPhraseScreen({ route }: ScreenProps<"ShowPhrase">): ReactEle
       }
       footer={
         <View style={styles.footer}>
-          <AppText color={COLORS.secondaryText} isCentered>
+          <AppText color={COLORS.secondaryText} isCentered maxFontSizeMultiplier={1.3}>
             {phrase.translations[language]}
           </AppText>
           <PlayControls text={phrase.hanzi} />

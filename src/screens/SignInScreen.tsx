@@ -32,7 +32,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
       }}
       field={{
         label: translate("signIn.emailLabel"),
-        placeholder: "name@example.com",
+
         inputMode: "email",
         autoComplete: "email",
         enterKeyHint: "send",

@@ -8,6 +8,7 @@ import { RADII } from "../../constants/layout";
 import type { LessonStatus } from "../../domain/lessonProgress";
 import type { Lesson } from "../../domain/library";
 import { QUESTION_COUNT } from "../../domain/quiz";
+import { useIsSingleColumn } from "../../hooks/useLayout";
 import { useLessonLabels } from "../../hooks/useLessonLabels";
 import { useOpenLesson } from "../../hooks/useOpenLesson";
 import { useTranslator } from "../../hooks/useTranslator";
@@ -44,6 +45,7 @@ function ScoreStars({ score }: { score: number }): ReactElement {
 }
 
 export function LessonRow({ lesson, status, bestScore }: LessonRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const dispatch = useAppDispatch();
   const openLesson = useOpenLesson();
   const { translate } = useTranslator();
@@ -52,6 +54,7 @@ export function LessonRow({ lesson, status, bestScore }: LessonRowProps): ReactE
     score: bestScore,
     total: QUESTION_COUNT,
   });
+  const stars = status === "completed" && <ScoreStars score={bestScore} />;
   const preview = lesson.phrases.slice(0, PREVIEW_PHRASE_COUNT).map(({ hanzi }) => hanzi);
   return (
     <TouchableCard
@@ -75,8 +78,9 @@ export function LessonRow({ lesson, status, bestScore }: LessonRowProps): ReactE
             {preview.join(" · ")}
           </CantoneseText>
         )}
+        {isSingleColumn && stars}
       </View>
-      {status === "completed" && <ScoreStars score={bestScore} />}
+      {!isSingleColumn && stars}
     </TouchableCard>
   );
 }

@@ -29,18 +29,22 @@ export function StartReviewButton(): ReactElement {
           {translate("home.startReview")}
         </AppText>
         {isDisabled && (
-          <AppText variant="caption" color={nextDueAt ? COLORS.success : COLORS.dimText}>
+          <AppText
+            variant="caption"
+            color={nextDueAt ? COLORS.success : COLORS.dimText}
+            style={styles.status}
+          >
             {nextDueAt ? `${translate("review.caughtUp")} · ${nextDueText}` : nextDueText}
           </AppText>
         )}
+        {!isDisabled && (
+          <View style={styles.count}>
+            <AppText variant="caption" weight={700}>
+              {translate("home.dueCount", { count: dueCount })}
+            </AppText>
+          </View>
+        )}
       </View>
-      {!isDisabled && (
-        <View style={styles.count}>
-          <AppText variant="caption" weight={700}>
-            {translate("home.dueCount", { count: dueCount })}
-          </AppText>
-        </View>
-      )}
     </TouchableCard>
   );
 }
@@ -59,7 +63,16 @@ const styles = StyleSheet.create({
     borderColor: COLORS.accent,
     ...createGlowStyle(COLORS.accent),
   },
-  text: { flex: 1, gap: 1 },
+  text: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 12,
+    rowGap: 1,
+  },
+  status: { width: "100%" },
   count: {
     paddingHorizontal: 11,
     paddingVertical: 5,

@@ -43,18 +43,13 @@ function PodiumStep({ entry }: { entry: LeaderboardEntry | undefined }): ReactEl
         weight={600}
         color={isCurrentUser ? COLORS.accentText : COLORS.text}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        allowFontScaling={false}
         isCentered
         style={styles.name}
       >
         {displayName}
       </AppText>
-      <AppText
-        variant="caption"
-        color={COLORS.secondaryText}
-        maxFontSizeMultiplier={1.3}
-        isCentered
-      >
+      <AppText variant="caption" color={COLORS.secondaryText} allowFontScaling={false} isCentered>
         {translate("common.xpAmount", { count: xp })}
       </AppText>
       <LinearGradient

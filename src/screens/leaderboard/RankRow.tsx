@@ -4,6 +4,7 @@ import { AppText } from "../../components/AppText";
 import { Avatar } from "../../components/Avatar";
 import { Card } from "../../components/Card";
 import { COLORS } from "../../constants/colors";
+import { useIsSingleColumn } from "../../hooks/useLayout";
 import { useTranslator } from "../../hooks/useTranslator";
 import type { LeaderboardEntry } from "../../store/leaderboardSlice";
 
@@ -14,6 +15,7 @@ export function RankRow({
   isCurrentUser,
   hasAvatar = true,
 }: LeaderboardEntry & { hasAvatar?: boolean }): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const { translate, formatNumber } = useTranslator();
   const numberStyle = isCurrentUser ? ({ weight: 700 } as const) : { color: COLORS.secondaryText };
   return (
@@ -22,12 +24,12 @@ export function RankRow({
 
       aria-label={translate("leaderboard.entryLabel", { rank, name: displayName, xp })}
       isHighlighted={isCurrentUser}
-      style={styles.row}
+      style={[styles.row, isSingleColumn && styles.wrappingRow]}
     >
       <AppText variant="detail" {...numberStyle} style={styles.rank}>
         {formatNumber(rank)}
       </AppText>
-      {hasAvatar && <Avatar displayName={displayName} size={34} />}
+      {hasAvatar && !isSingleColumn && <Avatar displayName={displayName} size={34} />}
       <AppText variant="label" numberOfLines={1} style={styles.name}>
         {displayName}
       </AppText>
@@ -40,6 +42,7 @@ export function RankRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 9 },
-  rank: { minWidth: 22 },
-  name: { flex: 1 },
+  rank: { minWidth: 27 },
+  wrappingRow: { flexWrap: "wrap", rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Card } from "../../components/Card";
 import { IconTile, type PictogramName } from "../../components/Icon";
 import { LinkCard } from "../../components/LinkCard";
 import { COLORS } from "../../constants/colors";
+import { useIsSingleColumn } from "../../hooks/useLayout";
 import { useTranslator } from "../../hooks/useTranslator";
 import { useSelectorWhileFocused } from "../../hooks/useSelectorWhileFocused";
 import { useAppDispatch } from "../../store/hooks";
@@ -21,6 +22,7 @@ const STATE_STYLES = {
 } satisfies Record<string, { icon: PictogramName; color: string }>;
 
 export function SyncCard(): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { translate, formatDateTime } = useTranslator();
@@ -52,7 +54,7 @@ export function SyncCard(): ReactElement {
     lastPulledAt && translate("sync.lastSynced", { time: formatDateTime(lastPulledAt) }),
   ].filter(Boolean);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isSingleColumn && styles.row]}>
       <IconTile
         name={STATE_STYLES[syncState].icon}
         color={STATE_STYLES[syncState].color}
@@ -77,6 +79,7 @@ export function SyncCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12 },
-  text: { flex: 1, gap: 2 },
+  card: { gap: 12 },
+  row: { flexDirection: "row", alignItems: "center" },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });
