@@ -1,5 +1,11 @@
-import { combineSlices, configureStore, type EnhancedStore } from "@reduxjs/toolkit";
-import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import {
+  combineSlices,
+  configureStore,
+  type EnhancedStore,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from "@reduxjs/toolkit";
 import { createAuthSession, type AuthSession } from "../api/authSession";
 import type { Services } from "../platform/services";
 import { createSyncRunner, type SyncRunner } from "../sync/syncRunner";

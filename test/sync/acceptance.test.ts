@@ -10,10 +10,10 @@ import {
   launchPhone,
   launchSignedInPhone,
   loadServerRecords,
-  useManualTimers,
+  installManualTimers,
 } from "./helpers";
 
-useManualTimers();
+installManualTimers();
 
 /** Resolves when the state meets `condition`, however long the backend takes. */
 function waitForState(store, condition) {

@@ -5,11 +5,11 @@ import { resetPhraseProgress, toggleBookmark } from "../../src/store/progressThu
 import { createFakeApi } from "../fakeApi";
 import { completeLesson, reviewCards } from "../storeActions";
 import { SMALL_PACK } from "../testPack";
-import { launchSignedInPhone, loadServerRecords, syncPhones, useManualTimers } from "./helpers";
+import { launchSignedInPhone, loadServerRecords, syncPhones, installManualTimers } from "./helpers";
 
 const PHRASE_ID = SMALL_PACK.phrases[0].id;
 
-useManualTimers();
+installManualTimers();
 
 let api;
 let phone;

@@ -10,7 +10,7 @@ import {
   launchPhone,
   launchSignedInPhone,
   syncPhones,
-  useManualTimers,
+  installManualTimers,
   waitUntil,
 } from "./helpers";
 
@@ -20,7 +20,7 @@ const UNGRADED = { lastGrade: null, updatedAt: UNGRADED_UPDATED_AT };
 
 let api;
 let phone;
-useManualTimers();
+installManualTimers();
 beforeEach(async () => {
   api = createFakeApi(SMALL_PACK);
   phone = await launchPhone(api);

@@ -12,12 +12,12 @@ import {
   launchSignedInPhone,
   loadServerRecords,
   syncPhones,
-  useManualTimers,
+  installManualTimers,
 } from "./helpers";
 
 let api;
 let phone;
-useManualTimers();
+installManualTimers();
 beforeEach(async () => {
   api = createFakeApi(SMALL_PACK);
   phone = await launchSignedInPhone(api);

@@ -15,12 +15,12 @@ import {
   launchSignedInPhone,
   loadServerRecords,
   syncPhones,
-  useManualTimers,
+  installManualTimers,
 } from "./helpers";
 
 const PHRASE_ID = SMALL_PACK.phrases.at(-1).id;
 
-useManualTimers();
+installManualTimers();
 
 let api;
 let cloudPhone;

@@ -30,7 +30,7 @@ const launchedDevices: TestDevice[] = [];
  * The app's timers fire only when a test advances them, and every phone stops after its test.
  * Call it before other `beforeEach` hooks.
  */
-export function useManualTimers() {
+export function installManualTimers() {
   beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate"] });
   });

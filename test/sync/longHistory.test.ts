@@ -2,12 +2,12 @@ import { USER_TABLES } from "../../src/db/accounts";
 import { createFakeApi } from "../fakeApi";
 import { completeLesson } from "../storeActions";
 import { SMALL_PACK } from "../testPack";
-import { addReviewHistory, launchPhone, launchSignedInPhone, useManualTimers } from "./helpers";
+import { addReviewHistory, launchPhone, launchSignedInPhone, installManualTimers } from "./helpers";
 import { signIn } from "../accountActions";
 
 let api;
 let phone;
-useManualTimers();
+installManualTimers();
 beforeEach(async () => {
   api = createFakeApi(SMALL_PACK);
   phone = await launchSignedInPhone(api);

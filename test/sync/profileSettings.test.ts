@@ -4,9 +4,9 @@ import { signIn } from "../accountActions";
 import { createFakeApi } from "../fakeApi";
 import { completeLesson } from "../storeActions";
 import { SMALL_PACK } from "../testPack";
-import { launchPhone, launchSignedInPhone, syncPhones, useManualTimers } from "./helpers";
+import { launchPhone, launchSignedInPhone, syncPhones, installManualTimers } from "./helpers";
 
-useManualTimers();
+installManualTimers();
 
 let api;
 let phone;

@@ -13,11 +13,11 @@ import {
   launchPhone,
   launchSignedInPhone,
   loadServerRecords,
-  useManualTimers,
+  installManualTimers,
   waitUntil,
 } from "./helpers";
 
-useManualTimers();
+installManualTimers();
 
 let api;
 beforeEach(() => {

@@ -8,13 +8,13 @@ import { signIn } from "../accountActions";
 import { createFakeApi } from "../fakeApi";
 import { completeLesson } from "../storeActions";
 import { SMALL_PACK } from "../testPack";
-import { launchPhone, launchSignedInPhone, useManualTimers, waitUntil } from "./helpers";
+import { launchPhone, launchSignedInPhone, installManualTimers, waitUntil } from "./helpers";
 
 const PHRASE_ID = SMALL_PACK.phrases[0].id;
 
 let api;
 let phone;
-useManualTimers();
+installManualTimers();
 beforeEach(async () => {
   api = createFakeApi(SMALL_PACK);
   phone = await launchSignedInPhone(api);

@@ -2,7 +2,7 @@ import { getFieldName, RECORD_TYPES, SYNCED_TABLES } from "../../../src/db/synce
 import { pickProfileSettings } from "../../../src/store/settingsThunks";
 import { SMALL_PACK } from "../../testPack";
 import { startTestServer } from "../../testServer";
-import { loadServerRecords, useManualTimers } from "../helpers";
+import { loadServerRecords, installManualTimers } from "../helpers";
 import { runSimulation } from "./runSimulation";
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
@@ -18,7 +18,7 @@ afterAll(async () => {
   await server?.stopServer();
   if (process.env.SIMULATION_SEED_COUNT) console.info("Injected faults:", faultCounts);
 });
-useManualTimers();
+installManualTimers();
 
 /** Returns one sorted line for each row; `getValue` reads a column of a row. */
 function formatRows(type, rows, getValue) {
