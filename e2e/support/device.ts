@@ -18,9 +18,10 @@ export interface Switches {
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 
-/** Matches a name that begins with `text`. */
+/** Matches a name that begins with `text`. Accessible names turn no-break spaces into spaces. */
 export function matchPrefix(text: string) {
-  return new RegExp(`^${text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")}`);
+  const pattern = text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&").replace(/\s/g, "\\s");
+  return new RegExp(`^${pattern}`);
 }
 
 /** Runs in the page. Returns true if any scroll view moved. */
