@@ -27,6 +27,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Every screen test file loads React Native again; this restarts a worker that has grown large.
+  workerIdleMemoryLimit: "2GB",
   projects: [
     {
       ...sharedConfig,
