@@ -79,13 +79,14 @@ function assignStreakLengths(days: DayTotal[], previousDay: DayTotal | undefined
 /**
  * Derives the totals of `dates` from their events, then the streak lengths of all later dates
  * and the user's totals. For today's date the cost is independent of the length of the history.
+ * Returns the change of the total XP.
  */
 export async function recomputeDayTotals(
   sql: Sql,
   userId: string,
   dates: LocalDate[],
-): Promise<void> {
-  if (dates.length === 0) return;
+): Promise<number> {
+  if (dates.length === 0) return 0;
   const eventSums = await sumEventsByDate(sql, userId, dates);
   const previousDate = shiftDate(eventSums[0].localDate, -1);
   const storedDays = await loadDayTotals(sql, userId, previousDate, "9999-12-31");
@@ -97,6 +98,7 @@ export async function recomputeDayTotals(
   }
   const sortedDays = [...daysByDate.values()].sort((a, b) => (a.localDate < b.localDate ? -1 : 1));
   const days = assignStreakLengths(sortedDays, previousDay);
+  const xpChange = sumField(days, "xp") - sumField(storedDays, "xp");
 
   await sql.runAsync(
     `REPLACE INTO day_totals (user_id, local_date, xp, goal, review_count, streak_length)
@@ -110,10 +112,7 @@ export async function recomputeDayTotals(
      ON CONFLICT (user_id) DO UPDATE SET
        total_xp = total_xp + excluded.total_xp,
        review_count = review_count + excluded.review_count`,
-    [
-      userId,
-      sumField(days, "xp") - sumField(storedDays, "xp"),
-      sumField(days, "reviewCount") - sumField(storedDays, "reviewCount"),
-    ],
+    [userId, xpChange, sumField(days, "reviewCount") - sumField(storedDays, "reviewCount")],
   );
+  return xpChange;
 }

@@ -2,8 +2,14 @@ import type { XpEvent } from "../domain/xp";
 import type { Sql } from "./database";
 import { recomputeDayTotals } from "./totals";
 
-/** Queues the events that are new for `userId`, updates the totals, and returns those events. */
-export async function addXpEvents(sql: Sql, userId: string, events: XpEvent[]): Promise<XpEvent[]> {
+export interface AddedXp {
+  insertedEvents: XpEvent[];
+  /** The increase of the total, after the daily caps. */
+  earnedXp: number;
+}
+
+/** Queues the events that are new for `userId`, and updates the totals. */
+export async function addXpEvents(sql: Sql, userId: string, events: XpEvent[]): Promise<AddedXp> {
   const insertedRows = await sql.getAllAsync<{ id: string }>(
     `INSERT OR IGNORE INTO xp_events (user_id, id, amount, reason, created_at, local_date, daily_goal)
      SELECT ?, value ->> 'id', value ->> 'amount', value ->> 'reason', value ->> 'createdAt',
@@ -15,6 +21,5 @@ export async function addXpEvents(sql: Sql, userId: string, events: XpEvent[]): 
   const insertedIds = new Set(insertedRows.map((row) => row.id));
   const insertedEvents = events.filter((event) => insertedIds.has(event.id));
   const changedDates = insertedEvents.map((event) => event.localDate);
-  await recomputeDayTotals(sql, userId, changedDates);
-  return insertedEvents;
+  return { insertedEvents, earnedXp: await recomputeDayTotals(sql, userId, changedDates) };
 }

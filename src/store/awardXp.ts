@@ -1,7 +1,7 @@
 import { unlockAchievements } from "../db/achievements";
 import type { Sql } from "../db/database";
 import { loadXpSummary } from "../db/totals";
-import { addXpEvents } from "../db/xpEvents";
+import { addXpEvents, type AddedXp } from "../db/xpEvents";
 import { getAchievementCounts } from "../domain/achievements";
 import { getLocalDate, type Moment } from "../domain/dates";
 import type { CompletedLessons } from "../domain/lessonProgress";
@@ -17,20 +17,13 @@ interface XpAwardRequest {
   moment: Moment;
 }
 
-interface XpAwardResult extends XpAward {
-  insertedEvents: XpEvent[];
-  /** The increase of the total, after the daily caps. */
-  earnedXp: number;
-}
-
 /** Stores `events` and unlocks the badges that they earn, inside the caller's transaction. */
-export async function awardXp(sql: Sql, request: XpAwardRequest): Promise<XpAwardResult> {
+export async function awardXp(sql: Sql, request: XpAwardRequest): Promise<XpAward & AddedXp> {
   const { userId, events, library, completedLessons, moment } = request;
   const today = getLocalDate(moment.now, moment.timeZone);
-  const previousXp = await loadXpSummary(sql, userId, today);
-  const insertedEvents = await addXpEvents(sql, userId, events);
+  const addedXp = await addXpEvents(sql, userId, events);
   const xp = await loadXpSummary(sql, userId, today);
   const counts = getAchievementCounts(library, completedLessons, xp);
   const unlockedAchievements = await unlockAchievements(sql, userId, counts, moment.now);
-  return { xp, unlockedAchievements, insertedEvents, earnedXp: xp.totalXp - previousXp.totalXp };
+  return { ...addedXp, xp, unlockedAchievements };
 }

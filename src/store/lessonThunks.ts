@@ -97,9 +97,10 @@ export function finishLesson(
         ...progress.completedLessons,
         [getLessonKey(lesson)]: storedProgress,
       };
+      const dueCutoff = getDueCutoff(moment);
       const gradedDueItems = storedItems.filter(
         ({ phraseId, dueAt }) =>
-          dueAt < getDueCutoff(moment) && changedItems.some((item) => item.phraseId === phraseId),
+          dueAt < dueCutoff && changedItems.some((item) => item.phraseId === phraseId),
       );
       const dueCount = predictDueCount(getState(), clockState, gradedDueItems.length);
       return {
